@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND = '#097194';
+const APP_ID = 'org.example.resident';
+const CALENDAR_REASON = 'To add the events you choose to your calendar.';
+
+const config: ExpoConfig = {
+  name: process.env.EXPO_PUBLIC_TOWN_NAME?.trim() || 'Municipality Resident',
+  slug: 'municipality-resident',
+  scheme: 'resident',
+  version: '1.0.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+  },
+  android: {
+    package: APP_ID,
+    // The session is in the app's storage, and must not travel in a backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BRAND,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACCESS_BACKGROUND_LOCATION'],
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
+    ['expo-calendar', { calendarPermission: CALENDAR_REASON, remindersPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'To take a photo of the issue you are reporting.',
+        photosPermission: 'To attach the photos you choose.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'To mark where the issue you are reporting is.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,41 @@
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { palettes, type Palette } from './constants/palette';
+
+const variables = (palette: Palette): Record<string, string> =>
+  Object.fromEntries(Object.entries(palette).map(([name, colour]) => [`--${name}`, colour]));
+
+const spacingSteps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 8, 10, 11, 12, 14, 16, 20, 24, 32, 48];
+
+export default {
+  content: ['./{app,components}/**/*.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type file is empty
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
+    },
+    // Text is in rem and space in px, so a browser's text size acts as a phone's does.
+    spacing: Object.fromEntries(spacingSteps.map((step) => [step, `${step * 4}px`])),
+    fontSize: {
+      figure: ['1.375rem', '1.75rem'],
+      title: ['1.25rem', '1.625rem'],
+      subtitle: ['1.0625rem', '1.4375rem'],
+      body: ['0.9375rem', '1.3125rem'],
+      caption: ['0.8125rem', '1.125rem'],
+      pill: ['0.75rem', '1rem'],
+      tab: ['11px', '14px'],
+    },
+    borderRadius: { pill: '8px', tile: '10px', button: '12px', card: '16px', bar: '22px', full: '9999px' },
+    extend: { maxWidth: { page: '640px' } },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': variables(palettes.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(palettes.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
