@@ -1,0 +1,20 @@
+/** In characters as Postgres counts them. The database is the authority; forms repeat these to explain them early. */
+export const limits = {
+  title: 120,
+  place: 200,
+  option: 200,
+  note: 1000,
+  question: 1000,
+  answer: 1000,
+  description: 5000,
+  body: 50_000,
+  questions: 50,
+  options: 20,
+  shortestReport: 10,
+  report: 1000,
+  shortestAddress: 5,
+  reportsPerDay: 20,
+  photos: 3,
+  photoEdge: 1600,
+  photoBytes: 1_500_000,
+};

@@ -1,0 +1,28 @@
+export const commonTexts = {
+  back: 'Back',
+  refresh: 'Refresh',
+  retry: 'Retry',
+  cancel: 'Cancel',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  couldNotLoad: 'Couldn’t load this',
+  couldNotLoadMore: 'Couldn’t load more',
+  couldNotShow: 'Couldn’t show this',
+  noAppForLink: 'No app on this phone can open that link.',
+  gone: 'No longer available',
+  goneHelp: 'It may have been withdrawn or deleted.',
+  lastUpdated: (when: string): string => `Last updated ${when}`,
+  problems: {
+    offline: 'You are offline',
+    unreachable: 'Can’t reach the town’s server',
+    server: 'The town’s server has a problem',
+    slow: 'Still checking for updates',
+  },
+  problemHelp: {
+    offline: 'You are offline. This will load as soon as you are connected.',
+    unreachable: 'Can’t reach the town’s server. Check your connection and try again.',
+    server: 'The town’s server has a problem. Try again in a moment.',
+  },
+  marks: { new: 'New', updated: 'Updated' },
+  tabs: { dashboard: 'Dashboard', events: 'Events', alerts: 'Alerts', news: 'News', more: 'More' },
+};

@@ -1,0 +1,21 @@
+export const eventTexts = {
+  title: 'Event',
+  categories: { cultural: 'Cultural', social: 'Social', sporting: 'Sporting' },
+  allCategories: 'All',
+  categoryLabel: 'Category',
+  periodLabel: 'When',
+  periods: { upcoming: 'Upcoming', past: 'Past' },
+  empty: { upcoming: 'No upcoming events', past: 'No events in the last 90 days' },
+  emptyInCategory: (empty: string): string => `${empty} in this category`,
+  onNow: 'On now',
+  until: (when: string): string => `Until ${when}`,
+  facts: { start: 'Starts', end: 'Ends', venue: 'Venue' },
+  addToCalendar: 'Add to calendar',
+  calendar: {
+    added: 'The event was added to your calendar.',
+    downloaded: 'Open the downloaded file to add the event to your calendar.',
+    refused: 'The event was not added, because calendar access was refused. You can allow it in your phone’s settings.',
+    noCalendar: 'The event was not added, because this phone has no calendar that can be written to.',
+    failed: 'The event was not added, because the calendar did not accept it.',
+  },
+};

@@ -1,0 +1,4 @@
+export const newsTexts = {
+  title: 'News',
+  kinds: { article: 'Article', announcement: 'Announcement', news: 'News' },
+};

@@ -1,0 +1,19 @@
+import { alertSchema, type Alert } from '@/lib/rules/alerts/alert';
+import type { Page, Timed } from '@/lib/rules/listing';
+import { cursor, fetchPage } from './pages';
+
+export const fetchCurrentAlerts = (after?: Alert): Promise<Timed<Page<Alert>>> =>
+  fetchPage(alertSchema, 'current_alerts', {
+    ...cursor(after, (alert) => alert.startsAt),
+    after_severity: after?.severity,
+  });
+
+export const fetchResolvedAlerts = (after?: Alert): Promise<Timed<Page<Alert>>> =>
+  fetchPage(
+    alertSchema,
+    'resolved_alerts',
+    cursor(after, (alert) => alert.resolvedAt ?? 0),
+  );
+
+export const fetchAlert = (id: string): Promise<Timed<Page<Alert>>> =>
+  fetchPage(alertSchema, 'content_item', { topic: 'alerts', item_id: id });

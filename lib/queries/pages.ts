@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import { Failure } from '@/lib/rules/failure';
+import type { Page, Timed } from '@/lib/rules/listing';
+import { instant, readableRows } from '@/lib/rules/values';
+import { askPublic, type Ask } from './clients/publicClient';
+
+export const rawPage = v.object({ rows: v.array(v.unknown()), more: v.boolean() });
+
+const identified = v.object({ id: v.string() });
+
+export const readPage = <Item>(
+  schema: v.GenericSchema<unknown, Item>,
+  { rows, more }: v.InferOutput<typeof rawPage>,
+): Page<Item> => ({
+  items: readableRows(schema, rows),
+  ids: readableRows(identified, rows).map(({ id }) => id),
+  more,
+});
+
+/** Calls one of the SQL functions that answer with a page of rows and the server's time. */
+export async function fetchPage<Item>(
+  schema: v.GenericSchema<unknown, Item>,
+  sqlFunction: string,
+  parameters: object,
+  ask: Ask = askPublic,
+): Promise<Timed<Page<Item>>> {
+  const reply = await ask(v.object({ ...rawPage.entries, serverTime: instant }), (client) =>
+    client.rpc(sqlFunction, parameters),
+  );
+  const page = readPage(schema, reply);
+  // Rows that cannot be read are not the same as no rows.
+  if (reply.rows.length > 0 && page.items.length === 0) throw new Failure('server');
+  return { ...page, serverTime: reply.serverTime };
+}
+
+export const isoTime = (time: number): string => new Date(time).toISOString();
+
+/** Keyset paging: the next page starts after the last row of this one. */
+export const cursor = <Item extends { id: string }>(after: Item | undefined, time: (item: Item) => number): object =>
+  after ? { after_at: isoTime(time(after)), after_id: after.id } : {};

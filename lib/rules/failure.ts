@@ -1,0 +1,16 @@
+/** `refused` is the server's considered no: sending the same again cannot succeed. */
+type FailureKind = 'unreachable' | 'server' | 'noSession' | 'refused';
+
+export class Failure extends Error {
+  readonly kind: FailureKind;
+  /** Which rule refused, in the database's words. Never shown as it is. */
+  readonly reason: string;
+
+  constructor(kind: FailureKind, reason = '') {
+    super(`${kind} ${reason}`);
+    this.kind = kind;
+    this.reason = reason;
+  }
+}
+
+export const asFailure = (error: unknown): Failure => (error instanceof Failure ? error : new Failure('server'));

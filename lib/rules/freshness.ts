@@ -1,0 +1,23 @@
+import { MINUTE } from '@/constants/durations';
+
+export type Problem = 'offline' | 'unreachable' | 'server' | 'slow';
+
+export type Freshness = {
+  /** The server's time at the last success; null when there has been none. */
+  checkedAt: number | null;
+  problem: Problem | null;
+};
+
+const REFRESH_EVERY = MINUTE;
+const LONGEST_BACKOFF = 5 * MINUTE;
+const RECENT = 2 * MINUTE;
+
+/** Whether "there is nothing" may be said in the present tense. */
+export const isRecent = ({ checkedAt, problem }: Freshness, now: number): boolean =>
+  checkedAt !== null && problem === null && Math.abs(now - checkedAt) <= RECENT;
+
+/** Jitter keeps a town that opened the app together from asking together. `chance` is 0 to 1. */
+export const jittered = (delay: number, chance: number): number => delay * (0.85 + 0.3 * chance);
+
+export const refreshDelay = (failuresInARow: number, chance: number): number =>
+  jittered(Math.min(REFRESH_EVERY * 2 ** failuresInARow, LONGEST_BACKOFF), chance);

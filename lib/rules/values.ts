@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+
+/** Milliseconds since 1970: ISO text from the server, a number once stored. */
+export const instant = v.union([v.number(), v.pipe(v.string(), v.transform(Date.parse), v.number())]);
+
+export const isId = (text: string): boolean => v.UUID_REGEX.test(text);
+
+export type Identified = { id: string };
+
+/** One bad row must not take the others with it. */
+export function readableRows<Row>(schema: v.GenericSchema<unknown, Row>, rows: unknown[]): Row[] {
+  return rows.flatMap((row) => {
+    const result = v.safeParse(schema, row);
+    return result.success ? [result.output] : [];
+  });
+}

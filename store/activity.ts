@@ -1,0 +1,44 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { readFailed, readSucceeded } from './reads/requests';
+
+const initialState = {
+  isFirstScreenUp: false,
+  isInForeground: true,
+  /** What the system says. */
+  isReportedOffline: false,
+  /** What the system says, unless the server has answered since. */
+  isOffline: false,
+  /** Counts the moments at which whatever is on screen should look again. */
+  wakeUps: 0,
+};
+
+export type ActivityState = typeof initialState;
+
+export const activitySlice = createSlice({
+  name: 'activity',
+  initialState,
+  reducers: {
+    firstScreenShown(state) {
+      state.isFirstScreenUp = true;
+    },
+    foregroundChanged(state, { payload: isInForeground }: PayloadAction<boolean>) {
+      state.isInForeground = isInForeground;
+    },
+    connectionReported(state, { payload: isConnected }: PayloadAction<boolean>) {
+      state.isOffline = state.isReportedOffline = !isConnected;
+    },
+    wokeUp(state) {
+      state.wakeUps += 1;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(readSucceeded, (state) => {
+        state.isOffline = false;
+      })
+      .addCase(readFailed, (state, { payload }) => {
+        state.isOffline = state.isReportedOffline && payload.failure === 'unreachable';
+      }),
+});
+
+export const { firstScreenShown, foregroundChanged, connectionReported, wokeUp } = activitySlice.actions;

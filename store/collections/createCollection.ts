@@ -1,0 +1,42 @@
+import { createAction, type ActionCreatorWithPayload, type Reducer } from '@reduxjs/toolkit';
+import type { Identified } from '@/lib/rules/values';
+import type { SavedFormat } from '../persistence/persisted';
+import { collectionFormat, type CollectionOptions } from './collectionFormat';
+import {
+  afterConfirmation,
+  afterDelivery,
+  emptyCollection,
+  type CollectionState,
+  type Confirmation,
+  type Delivery,
+} from './state';
+
+export type Collection<Item> = {
+  name: string;
+  reducer: Reducer<CollectionState<Item>>;
+  format: SavedFormat<CollectionState<Item>>;
+  select: (state: object) => CollectionState<Item>;
+  delivered: ActionCreatorWithPayload<Delivery<Item>>;
+  confirmed: ActionCreatorWithPayload<Confirmation>;
+};
+
+/** The one home of a topic's items. The dashboard, the list and the detail all select from it. */
+export function createCollection<Item extends Identified>(
+  name: string,
+  options: CollectionOptions<Item>,
+): Collection<Item> {
+  type State = CollectionState<Item>;
+  const delivered = createAction<Delivery<Item>>(`${name}/delivered`);
+  const confirmed = createAction<Confirmation>(`${name}/confirmed`);
+  return {
+    name,
+    delivered,
+    confirmed,
+    format: collectionFormat(options),
+    select: (state) => (state as Record<string, State>)[name] as State,
+    reducer: (state = emptyCollection, action) => {
+      if (delivered.match(action)) return afterDelivery(state, action.payload);
+      return confirmed.match(action) ? afterConfirmation(state, action.payload) : state;
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { Reducer } from '@reduxjs/toolkit';
+import { persistReducer, type PersistConfig } from 'redux-persist';
+import * as v from 'valibot';
+import { SECOND } from '@/constants/durations';
+import { storage } from '@/lib/device/storage';
+
+/** What a slice keeps on the phone. */
+export type SavedFormat<State> = {
+  version: number;
+  /** A cache can be fetched again, and is dropped when in doubt. A record is the person's own, and never is. */
+  kind: 'cache' | 'record';
+  /** Others are read only after the first screen is up. */
+  isNeededAtLaunch?: boolean;
+  schema: v.GenericSchema<unknown, Partial<State>>;
+  pick?: (state: State) => unknown;
+};
+
+export type Disk = { afterFirstScreen: () => Promise<void>; failedWrites: Set<string> };
+
+// After a failed read redux-persist would write empty state over the record, so the read must not fail.
+async function readPatiently(key: string, pause = SECOND / 4): Promise<string | null> {
+  try {
+    return await storage.read(key);
+  } catch {
+    await new Promise((resolve) => setTimeout(resolve, pause));
+    return readPatiently(key, Math.min(pause * 2, 30 * SECOND));
+  }
+}
+
+export function persisted<State>(
+  { name, reducer }: { name: string; reducer: Reducer<State> },
+  { version, kind, isNeededAtLaunch, schema, pick = (state) => state }: SavedFormat<State>,
+  disk: Disk,
+): Reducer<State> {
+  let storedText: string | null = null;
+
+  async function getItem(key: string): Promise<Partial<State> | undefined> {
+    if (!isNeededAtLaunch) await disk.afterFirstScreen();
+    storedText = await (kind === 'record' ? readPatiently(key) : storage.read(key));
+    if (storedText === null) return undefined;
+    const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), data: schema }));
+    const result = v.safeParse(envelope, storedText);
+    if (result.success) return result.output.data;
+    if (kind === 'record') await storage.write(`${key}:unreadable`, storedText);
+    return undefined;
+  }
+
+  async function setItem(key: string, state: State): Promise<void> {
+    const text = JSON.stringify({ version, data: pick({ ...state, _persist: undefined }) });
+    if (text === storedText) return;
+    storedText = text;
+    try {
+      await storage.write(key, text);
+      disk.failedWrites.delete(name);
+    } catch {
+      storedText = null;
+      disk.failedWrites.add(name);
+    }
+  }
+
+  const config: PersistConfig<State> & { deserialize: false } = {
+    key: name,
+    keyPrefix: 'resident:',
+    storage: { getItem, setItem, removeItem: storage.remove },
+    serialize: false,
+    deserialize: false,
+    throttle: 20,
+    // Its default gives up on a slow read, and then overwrites what it did not read.
+    timeout: 0,
+  };
+  return persistReducer(config, reducer) as unknown as Reducer<State>;
+}
+
+export const isRestored = (slice: object): boolean =>
+  (slice as { _persist?: { rehydrated: boolean } })._persist?.rehydrated === true;

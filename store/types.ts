@@ -1,0 +1,20 @@
+import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { ReplyOrder } from './reads/ReplyOrder';
+import type { RootState } from './rootReducer';
+
+export type { RootState };
+
+/** What thunks share that is not state. */
+export type Services = {
+  until: (condition: (state: RootState) => boolean) => Promise<void>;
+  /** Resolves once the slice is safely on the phone, and rejects if it could not be written. */
+  saveNow: (slice: keyof RootState) => Promise<void>;
+  /** Work under way, by key, for a second caller to join. */
+  flights: Map<string, Promise<boolean>>;
+  replyOrder: ReplyOrder;
+};
+
+export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch; flush: () => Promise<unknown> };
+export type Stop = () => void;
