@@ -1,0 +1,34 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Faces } from '@/components/ui/Faces';
+import { Notice } from '@/components/ui/Notice';
+import { settingsTexts } from '@/constants/texts/settings';
+import type { AppStore } from '@/store/types';
+import { LaterServices } from './navigation/later';
+import { Navigation } from './navigation/Navigation';
+
+// Without starting values the provider draws nothing until it has measured, and a browser has none.
+const unmeasured = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+
+export const Root = ({ store }: { store: AppStore }): ReactElement => (
+  <Provider store={store}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? unmeasured}>
+      <Faces>
+        <StatusBar style="auto" />
+        <Navigation />
+        <LaterServices />
+      </Faces>
+    </SafeAreaProvider>
+  </Provider>
+);
+
+export const NotSetUp = ({ help }: { help: string }): ReactElement => (
+  <Faces>
+    <View className="flex-1 justify-center bg-page p-4">
+      <Notice icon="settings" tone="warning" title={settingsTexts.title} help={help} />
+    </View>
+  </Faces>
+);

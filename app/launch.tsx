@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+import { settings } from '@/constants/settings';
+import { settingsTexts } from '@/constants/texts/settings';
+import { settingsProblem } from '@/lib/rules/settings';
+import { createStore } from '@/store/createStore';
+import { keepFresh } from '@/store/listeners/keepFresh';
+import { keepTime } from '@/store/listeners/keepTime';
+import type { Stop } from '@/store/types';
+import { stopAll } from '@/store/watch';
+import { NotSetUp, Root } from './Root';
+
+/** Reading the saved dashboard, and asking for a fresh one, both start before React does. */
+export function launch(): { App: ComponentType; stop: Stop } {
+  const problem = settingsProblem(settings, __DEV__);
+  if (problem) return { App: () => <NotSetUp help={settingsTexts.problems[problem]} />, stop: stopAll() };
+
+  const store = createStore();
+  return { App: () => <Root store={store} />, stop: stopAll(keepFresh(store), keepTime(store)) };
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { AlertDetail } from '@/components/alerts/AlertDetail';
+import { alertTexts } from '@/constants/texts/alerts';
+import { alertSource } from '@/store/content/sources';
+import type { RouteParams } from '../navigation/routes';
+import { ItemScreen } from '../navigation/Screen';
+
+export const AlertScreen = ({ id }: RouteParams): ReactElement => (
+  <ItemScreen title={alertTexts.title} source={alertSource} id={id}>
+    {(alert) => <AlertDetail alert={alert} />}
+  </ItemScreen>
+);

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { NewsArticle } from '@/components/news/NewsArticle';
+import { ArticlePage } from '@/components/ui/RichText';
+import { newsTexts } from '@/constants/texts/news';
+import { useItem } from '@/hooks/useItem';
+import { newsItemSource } from '@/store/content/sources';
+import type { RouteParams } from '../navigation/routes';
+import { Screen } from '../navigation/Screen';
+
+export function NewsItemScreen({ id }: RouteParams): ReactElement {
+  const state = useItem(newsItemSource, id);
+  return (
+    <Screen title={newsTexts.title} onRefresh={state.isGone ? undefined : state.refresh}>
+      {state.item ? (
+        <NewsArticle item={state.item} itemState={state} />
+      ) : (
+        <ArticlePage article={undefined} state={state} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { links } from '@/constants/links';
+import { eventTexts } from '@/constants/texts/events';
+import { useClock } from '@/hooks/useClock';
+import { pictureUrl } from '@/lib/queries/pictures';
+import type { TownEvent } from '@/lib/rules/events/event';
+import { eventTiming, isOnNow } from '@/lib/rules/events/labels';
+import { dotted, spoken } from '@/lib/rules/phrases';
+import { calendarLeaf } from '@/lib/rules/timeLabels';
+import { Picture } from '../ui/Picture';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+function DateTile({ time }: { time: number }): ReactElement {
+  const { month, day } = calendarLeaf(time);
+  return (
+    <View className="min-h-12 min-w-11 items-center justify-center rounded-tile bg-festive-wash px-1">
+      <Text size="pill" colour="festive" strong className="uppercase">
+        {month}
+      </Text>
+      <Text size="subtitle" colour="festive" strong>
+        {day}
+      </Text>
+    </View>
+  );
+}
+
+type Props = { event: TownEvent; hasThumbnail?: boolean };
+
+export const EventRow = memo(function EventRow({ event, hasThumbnail }: Props): ReactElement {
+  const { timing, isOn } = useClock((now) => ({ timing: eventTiming(event, now), isOn: isOnNow(event, now) }));
+  return (
+    <Row
+      link={links.event(event.id)}
+      label={spoken(event.title, isOn && eventTexts.onNow, timing, event.venue)}
+      leading={<DateTile time={event.startsAt} />}
+      pills={isOn && <Pill text={eventTexts.onNow} fill="good" />}
+      title={event.title}
+      caption={dotted(timing, event.venue)}
+      trailing={
+        hasThumbnail && (
+          <Picture url={event.imageKey && pictureUrl(event.imageKey)} shape="thumbnail" icon="calendar" tone="muted" />
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { newsTexts } from '@/constants/texts/news';
+import { useClearMark } from '@/hooks/useMarks';
+import { useRead, type Loadable } from '@/hooks/useRead';
+import { useAppSelector } from '@/hooks/useStore';
+import { pictureUrl } from '@/lib/queries/pictures';
+import { newsRevision, type NewsItem } from '@/lib/rules/news/newsItem';
+import { dotted } from '@/lib/rules/phrases';
+import { fullDate } from '@/lib/rules/timeLabels';
+import { newsBodyRead, selectIsNewsBodyNeeded, selectNewsBody } from '@/store/content/bodyReads';
+import { Headline } from '../ui/Headline';
+import { ArticlePage } from '../ui/RichText';
+
+export function NewsArticle({ item, itemState }: { item: NewsItem; itemState: Loadable }): ReactElement {
+  useClearMark(newsRevision(item));
+  const body = useAppSelector((state) => selectNewsBody(state, item.id));
+  const isWanted = useAppSelector((state) => selectIsNewsBodyNeeded(state, item.id));
+  const bodyRead = useRead(newsBodyRead(item.id), { isWanted, trigger: itemState.checkedAt });
+  const heading = { title: item.title, caption: dotted(newsTexts.kinds[item.kind], fullDate(item.publishedAt)) };
+  return (
+    <ArticlePage
+      article={
+        body && { ...heading, coverUrl: item.coverKey ? pictureUrl(item.coverKey) : undefined, bodyHtml: body.bodyHtml }
+      }
+      // A text known to be outdated is only as fresh as its own last edit.
+      state={isWanted ? { ...bodyRead, checkedAt: body?.updatedAt ?? null } : itemState}
+      heading={<Headline {...heading} />}
+    />
+  );
+}

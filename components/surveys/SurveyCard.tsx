@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { links } from '@/constants/links';
+import { surveyTexts } from '@/constants/texts/surveys';
+import { useClock } from '@/hooks/useClock';
+import { useIsLargeText } from '@/hooks/useLayout';
+import { spoken } from '@/lib/rules/phrases';
+import { surveyCaption, surveyDeadline } from '@/lib/rules/surveys/labels';
+import { isOpen, type Survey } from '@/lib/rules/surveys/survey';
+import { IconLine } from '../ui/IconLine';
+import { Text } from '../ui/Text';
+import { Tile } from '../ui/Tile';
+import { washes } from '../ui/tones';
+import { Touch } from '../ui/Touch';
+
+export const SurveyCard = memo(function SurveyCard({ survey }: { survey: Survey }): ReactElement {
+  const { deadline, isStillOpen } = useClock((now) => ({
+    deadline: surveyDeadline(survey, now),
+    isStillOpen: isOpen(survey, now),
+  }));
+  const tone = isStillOpen ? 'good' : 'muted';
+  const canTakePart = isStillOpen;
+  return (
+    <Touch
+      link={links.survey(survey.id)}
+      label={spoken(survey.title, surveyCaption(survey), deadline, canTakePart && surveyTexts.takePart)}
+    >
+      <IconLine icon="clock" text={deadline} colour={tone} strong className={`px-3.5 py-2 ${washes[tone]}`} />
+      <View className="gap-3 p-3.5">
+        <View className="flex-row items-center gap-3">
+          {!useIsLargeText() && <Tile icon="bar-chart-2" fill={tone} />}
+          <View className="flex-1 gap-0.5">
+            <Text strong>{survey.title}</Text>
+            <Text size="caption" colour="muted">
+              {surveyCaption(survey)}
+            </Text>
+          </View>
+        </View>
+        {canTakePart && (
+          <Text strong colour="onSolid" className="overflow-hidden rounded-button bg-brand p-3 text-center">
+            {surveyTexts.takePart}
+          </Text>
+        )}
+      </View>
+    </Touch>
+  );
+});

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { washes, type Tone } from './tones';
+
+const shapes = {
+  thumbnail: 'h-14 w-14 rounded-tile',
+  photo: 'h-20 w-20 rounded-tile',
+  cover: 'h-48 rounded-card',
+  whole: 'aspect-[4/3] rounded-card',
+};
+
+type Props = {
+  url: string | null | undefined;
+  shape: keyof typeof shapes;
+  icon: IconName;
+  tone: Tone;
+  /** Without one it is decoration. */
+  label?: string;
+  /** Keeps it off the disk. */
+  isPrivate?: boolean;
+};
+
+/** The placeholder lies underneath, so a slow, missing or broken picture moves nothing and holds nothing up. */
+export function Picture({ url, shape, icon, tone, label, isPrivate }: Props): ReactElement {
+  const [brokenUrl, setBrokenUrl] = useState<string>();
+  const meaning = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
+  return (
+    <View {...meaning} className={`items-center justify-center overflow-hidden ${shapes[shape]} ${washes[tone]}`}>
+      <Icon name={icon} colour={tone} />
+      {!!url && url !== brokenUrl && (
+        <Image
+          source={{ uri: url }}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+          contentFit={shape === 'whole' ? 'contain' : 'cover'}
+          cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+          onError={() => setBrokenUrl(url)}
+        />
+      )}
+    </View>
+  );
+}

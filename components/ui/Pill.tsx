@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { commonTexts } from '@/constants/texts/common';
+import type { Mark } from '@/lib/rules/marks';
+import { Text } from './Text';
+import { fillOf, type Fill } from './tones';
+
+export function Pill({ text, fill }: { text: string; fill: Fill }): ReactElement {
+  const { background, colour } = fillOf(fill);
+  return (
+    <Text size="pill" colour={colour} strong className={`overflow-hidden rounded-pill px-2 py-0.5 ${background}`}>
+      {text}
+    </Text>
+  );
+}
+
+export function MarkDot({ mark }: { mark: Mark }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1">
+      <View className="h-2 w-2 rounded-full bg-brand" />
+      <Text size="pill" colour="brand" strong>
+        {commonTexts.marks[mark]}
+      </Text>
+    </View>
+  );
+}
+
+export const Pills = ({ children }: PropsWithChildren): ReactElement => (
+  <View className="mb-0.5 flex-row flex-wrap items-center gap-1.5">{children}</View>
+);

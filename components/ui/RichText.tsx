@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { commonTexts } from '@/constants/texts/common';
+import { useBottomSpace } from '@/hooks/useLayout';
+import { useTell } from '@/hooks/useNotices';
+import { usePalette } from '@/hooks/usePalette';
+import type { Loadable } from '@/hooks/useRead';
+import { DocumentView } from '@/lib/device/DocumentView';
+import { openOutside } from '@/lib/device/links';
+import { useTextScale } from '@/lib/device/textScale';
+import { pictureUrl } from '@/lib/queries/pictures';
+import { articleDocument, type Article } from '@/lib/rules/richText/articleDocument';
+import { isSafeLink } from '@/lib/rules/richText/safeHtml';
+import { LoadState, type Emptiness } from './LoadState';
+import { Scroll } from './Scroll';
+
+export function RichText({ title, caption, coverUrl, bodyHtml }: Article): ReactElement {
+  const tell = useTell();
+  const palette = usePalette();
+  const textScale = useTextScale();
+  const bottomSpace = useBottomSpace();
+  const html = useMemo(
+    () =>
+      articleDocument(
+        { title, caption, coverUrl, bodyHtml },
+        { palette, textScale, bottomSpace, ownPicturesUrl: pictureUrl('') },
+      ),
+    [title, caption, coverUrl, bodyHtml, palette, textScale, bottomSpace],
+  );
+
+  async function open(url: string): Promise<void> {
+    if (isSafeLink(url) && !(await openOutside(url))) tell(commonTexts.noAppForLink, 'warning');
+  }
+
+  return <DocumentView html={html} label={title} background={palette.page} onLink={(url) => void open(url)} />;
+}
+
+type Props = { article: Article | undefined; state: Loadable; empty?: Emptiness; heading?: ReactElement };
+
+/** A page that is one article. Until that is there, it shows `heading` and the reason. */
+export function ArticlePage({ article, state, empty, heading }: Props): ReactElement {
+  if (!article) {
+    return (
+      <Scroll>
+        {heading}
+        <LoadState of={state} empty={empty} />
+      </Scroll>
+    );
+  }
+  return (
+    <>
+      {state.problem && (
+        <View className="w-full max-w-page self-center px-4 pt-4">
+          <LoadState of={state} />
+        </View>
+      )}
+      <RichText {...article} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useClock } from '@/hooks/useClock';
+import { capitalised, dotted } from '@/lib/rules/phrases';
+import { momentLabel } from '@/lib/rules/timeLabels';
+import { Card } from './Card';
+import { Pill, Pills } from './Pill';
+import { Section } from './Section';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+type Entry = { at: number; status: string; tone: Tone; text: string | null; signature?: string };
+
+function TimelineEntry({ at, status, tone, text, signature }: Entry): ReactElement {
+  const when = useClock((now) => capitalised(momentLabel(at, now)));
+  return (
+    <View accessible className="gap-1 p-3.5">
+      <Pills>
+        <Pill text={status} fill={tone} />
+        <Text size="caption" colour="muted">
+          {dotted(when, text && signature)}
+        </Text>
+      </Pills>
+      {!!text && <Text selectable>{text}</Text>}
+    </View>
+  );
+}
+
+/** Takes entries oldest first, and shows the latest word on top. */
+export const Timeline = ({ title, entries }: { title: string; entries: Entry[] }): ReactElement => (
+  <Section title={title}>
+    <Card divided>{entries.map((entry, index) => <TimelineEntry key={index} {...entry} />).reverse()}</Card>
+  </Section>
+);

@@ -1,0 +1,56 @@
+import { listed } from '@/lib/rules/listing';
+import type { Identified } from '@/lib/rules/values';
+import { pageRead, selectListCheckedAt, type ListSource } from '@/store/collections/lists';
+import { load } from '@/store/reads/load';
+import { useSaved } from './useSaved';
+import { useRead, type Loadable } from './useRead';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+export type PagedList<Item> = Loadable & {
+  items: Item[];
+  /** Null at the end of the list. Saved rows may follow `startsAt`; the page brings them up to date. */
+  nextPage: { key: string; startsAt: number; hasFailed: boolean; load: () => void } | null;
+};
+
+export function useList<Item extends Identified>(source: ListSource<Item>): PagedList<Item> {
+  const { collection, listing } = source;
+  const dispatch = useAppDispatch();
+  const items = useSaved(collection, (saved, now) => listed(listing, saved, now));
+  const checkedAt = useAppSelector((state) => selectListCheckedAt(state, source, items));
+  const cursor = useAppSelector((state) => collection.select(state).cursors[listing.key] ?? null);
+  const nextRead = cursor && pageRead(source, cursor);
+  const hasFailed = useAppSelector((state) => !!nextRead && state.requests[nextRead.key]?.isPending === false);
+
+  return {
+    ...useRead(pageRead(source)),
+    items,
+    checkedAt,
+    nextPage: nextRead && {
+      key: nextRead.key,
+      startsAt: items.findLastIndex((item) => listing.compare(item, cursor) <= 0) + 1,
+      hasFailed,
+      load: () => void dispatch(load(nextRead)),
+    },
+  };
+}
+
+/** One list followed by another, as open surveys are by closed ones. */
+export function useChainedLists<Item extends Identified>(
+  firstSource: ListSource<Item>,
+  secondSource: ListSource<Item>,
+): PagedList<Item> {
+  const first = useList(firstSource);
+  const second = useList(secondSource);
+  const items = first.nextPage ? first.items : [...first.items, ...second.items];
+  const times = [first.checkedAt, second.checkedAt].filter((time) => time !== null);
+  return {
+    items,
+    // "There is nothing" takes both lists' word.
+    checkedAt: items.length > 0 || times.length === 2 ? Math.min(...times) : null,
+    problem: first.problem ?? second.problem,
+    refresh: () => Promise.all([first.refresh(), second.refresh()]),
+    nextPage:
+      first.nextPage ??
+      (second.nextPage && { ...second.nextPage, startsAt: first.items.length + second.nextPage.startsAt }),
+  };
+}

@@ -1,0 +1,12 @@
+import { buildNative } from './lib/builds';
+import { main } from './lib/commands';
+
+const ANDROID_BUDGET = 5_000_000;
+
+main(async () => {
+  const sizes = await buildNative('dist-native');
+  for (const [platform, bytes] of Object.entries(sizes)) {
+    console.log(`${platform}: ${(bytes / 1e6).toFixed(2)} MB of bytecode and assets, styles included`);
+  }
+  if (Number(sizes.android) > ANDROID_BUDGET) throw new Error('The Android export is over its budget of 5.0 MB.');
+});

@@ -1,0 +1,43 @@
+import { expoEnvironment, main, run, type Environment } from './lib/commands';
+import { uploadDemoPictures } from './lib/demoTown';
+import { localNetworkAddress, shareOnLocalNetwork } from './lib/localNetwork';
+import { demoSettings, runSql, startLocalSupabase } from './lib/localSupabase';
+import { assertUsable, readSettings } from './lib/settings';
+
+async function startDemoTown(address: string | undefined): Promise<Environment> {
+  const local = await startLocalSupabase({ reset: false });
+  await uploadDemoPictures(local);
+  const url = address ? await shareOnLocalNetwork(local.url, address) : local.url;
+  const accounts = await runSql<{ email: string; job: string }>(
+    local,
+    `select email, concat_ws(', ', role, name) job from users left join departments on departments.id = department_id
+     where email like '%@riverton.example' order by role, email`,
+  );
+  console.log(`The demo town is at ${url}. Sign in as:`);
+  for (const { email, job } of accounts) console.log(`  ${email} (${job})`);
+  console.log(`Sign-in codes arrive in ${local.mailbox}\n`);
+  const settings = demoSettings({ url, key: local.key });
+  return { ...settings, EXPO_PUBLIC_TOWN_NAME: process.env.EXPO_PUBLIC_TOWN_NAME || settings.EXPO_PUBLIC_TOWN_NAME };
+}
+
+main(async () => {
+  const settings = readSettings();
+  const hasProject = Boolean(settings.url || settings.key);
+  if (hasProject) assertUsable(settings, { isDevelopment: true });
+
+  const address = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? localNetworkAddress();
+  const demo = hasProject ? {} : await startDemoTown(address);
+  console.log(
+    address
+      ? `On a phone on this network, open exp://${address}:8081`
+      : 'This computer is on no local network, so no phone can reach it.',
+  );
+
+  const hasDisplay = process.platform !== 'linux' || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
+  await run('expo', ['start', '--web', ...process.argv.slice(2)], {
+    ...expoEnvironment,
+    ...demo,
+    ...(!hasDisplay && { EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' }),
+    REACT_NATIVE_PACKAGER_HOSTNAME: address,
+  });
+});
