@@ -92,3 +92,49 @@ insert into public.questions (survey_id, "order", type, text, options, required)
   ('5a27e700-0000-4000-8000-000000000001', 4, 'text', 'Anything else the council should know?', '{}', false),
   ('5a27e700-0000-4000-8000-000000000002', 1, 'single', 'How do you usually travel?', '{On foot,By bicycle,By bus,By car}', true),
   ('5a27e700-0000-4000-8000-000000000002', 2, 'scale', 'How do you rate the buses?', '{}', true);
+
+insert into public.responses (survey_id, answers, submitted_at)
+select survey_id,
+  jsonb_object_agg(id, case type when 'scale' then to_jsonb(least(5, 1 + n % 3 + n % 4)) else to_jsonb(options[1 + n * n % 11 % 4]) end),
+  now() - interval '30 days'
+from public.questions, generate_series(1, 64) n
+where survey_id = '5a27e700-0000-4000-8000-000000000002' group by survey_id, n;
+
+-- Auth reads the token columns as text, and fails on null.
+insert into auth.users (id, instance_id, aud, role, email, email_confirmed_at, created_at, updated_at,
+  raw_app_meta_data, raw_user_meta_data, confirmation_token, recovery_token, email_change, email_change_token_new)
+select md5(name)::uuid, '00000000-0000-0000-0000-000000000000', 'authenticated', 'authenticated', name || '@riverton.example',
+  now(), now(), now(), '{"provider": "email", "providers": ["email"]}', '{}', '', '', '', ''
+from unnest(array['resident', 'neighbour', 'editor', 'roads', 'lighting']) name;
+
+insert into auth.identities (user_id, provider, provider_id, identity_data, created_at, updated_at)
+select id, 'email', id::text, jsonb_build_object('sub', id, 'email', email), now(), now() from auth.users;
+
+select private.set_role('editor@riverton.example', 'editor'),
+  private.set_role('roads@riverton.example', 'dispatcher', 'Roads'),
+  private.set_role('lighting@riverton.example', 'dispatcher', 'Street lighting');
+
+insert into public.reports (user_id, category, description, address, status, created_at, updated_at)
+select md5(owner)::uuid, category::public.report_category, description, address, status::public.report_status, now() - age, now() - age
+from (
+  values
+  ('resident', 'road', 'A deep pothole in the cycle lane, just before the crossing.', '14 Station Road', 'submitted', interval '3 days'),
+  ('resident', 'lighting', 'The lamp by the bus stop flickers and then goes out.', 'Hill Road, by the school', 'submitted', interval '5 hours')
+  union all
+  select 'neighbour', 'lighting',
+    (array['The lamp is dark all night.', 'The lamp stays on in daylight.', 'The cover at the foot of the post is loose.'])[1 + n % 3],
+    n || (array[' Quay Road', ' Orchard Lane', ' Mill Street', ' Station Road'])[1 + n % 4],
+    case when n < 5 then 'submitted' when n < 14 then 'accepted' when n < 22 then 'in_progress' else 'resolved' end,
+    make_interval(days => n)
+  from generate_series(1, 42) n
+) report (owner, category, description, address, status, age)
+order by age desc;
+
+do $$ begin
+  perform set_config('app.report_reply', 'Thank you. A crew is booked for next week.', true);
+  update public.reports set status = 'accepted' where category = 'road';
+  perform set_config('app.report_reply', '', true);
+end $$;
+
+-- The town starts with this content; none of it is news to push.
+delete from private.push_records;

@@ -40,3 +40,14 @@ end $$;
 
 create function private.page_limit(page_size int) returns int
 language sql immutable return least(greatest(page_size, 1), 200);
+
+-- Of two people saving the same row, the second is told.
+create function private.require_version(actual timestamptz, seen timestamptz) returns void
+language plpgsql immutable set search_path = '' as $$
+begin
+  if actual is null and seen is not null then
+    raise exception 'This item has been deleted.' using hint = 'gone';
+  elsif actual is distinct from seen then
+    raise exception 'This item has changed since it was read.' using hint = 'conflict';
+  end if;
+end $$;

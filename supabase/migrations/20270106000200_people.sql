@@ -56,6 +56,14 @@ language sql stable security definer set search_path = '' as $$
   select exists (select from public.users where id = auth.uid() and role = 'editor')
 $$;
 
+create function private.require_editor() returns void
+language plpgsql stable set search_path = '' as $$
+begin
+  if not private.is_editor() then
+    raise insufficient_privilege using message = 'Only an editor can do this.';
+  end if;
+end $$;
+
 alter table public.departments enable row level security;
 alter table public.users enable row level security;
 

@@ -53,10 +53,12 @@ end $$;
 -- The note that goes with a change is handed over in the transaction's app.alert_note setting.
 create function private.record_alert_status() returns trigger
 language plpgsql security definer set search_path = '' as $$
+declare
+  given_note constant text := nullif(current_setting('app.alert_note', true), '');
 begin
-  if new.status <> 'draft' and new.status is distinct from old.status then
+  if new.status <> 'draft' and (new.status is distinct from old.status or given_note is not null) then
     insert into public.alert_status_changes (alert_id, status, note, at)
-    values (new.id, new.status, nullif(current_setting('app.alert_note', true), ''), new.updated_at);
+    values (new.id, new.status, given_note, new.updated_at);
   end if;
   return null;
 end $$;
