@@ -1,0 +1,83 @@
+const expo = require('eslint-config-expo/flat');
+const jest = require('eslint-plugin-jest');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// A folder imports only from itself and those after it.
+const layers = ['app', 'components', 'hooks', 'store', 'lib/queries', 'lib/device', 'lib/rules', 'constants'];
+
+const supabase = { group: ['@supabase/*'], message: 'Only lib/queries knows supabase-js.' };
+const device = {
+  group: [
+    '@react-native-*/*',
+    'react-native-webview',
+    ...['calendar', 'crypto', 'file-system', 'font', 'image-*', 'linking', 'location', 'notifications'].map(
+      (name) => `expo-${name}`,
+    ),
+  ],
+  message: 'Use its wrapper in lib/device.',
+};
+const rawControls = {
+  group: ['react-native'],
+  importNames: ['Text', 'Pressable', 'Button', 'Alert'],
+  message: 'Use Text, Touch, Button or Dialog from components/ui.',
+};
+const navigating = {
+  group: ['@react-navigation/*'],
+  allowImportNames: ['useIsFocused'],
+  message: 'Only app/ navigates. Ask for a link with useOpenLink.',
+};
+const impure = { group: ['react', 'react-*', 'expo', 'expo-*', '@reduxjs/*'], message: 'Rules are pure.' };
+
+const banned = (folders, ...patterns) => ({
+  files: folders.map((folder) => `${folder}/**/*.{ts,tsx}`),
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'dist-native', '.cache', '.expo', 'android', 'ios'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: layers.map((layer, index) => ({
+            target: layer,
+            from: [...layers.slice(0, index), 'scripts', 'tests', 'supabase'],
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  banned(['app'], supabase, device, rawControls),
+  banned(['components', 'hooks', 'store'], supabase, device, rawControls, navigating),
+  banned(['components/ui'], supabase, device, navigating),
+  banned(['lib/queries'], device, impure),
+  banned(['lib/device'], supabase),
+  banned(['lib/rules', 'constants'], supabase, device, impure),
+  {
+    files: ['lib/rules/**/*.ts'],
+    rules: {
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: '"now" is an argument.' }],
+    },
+  },
+  { files: ['*.js', 'scripts/**', 'tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    ...jest.configs['flat/recommended'],
+    files: ['tests/**/*.test.js'],
+    rules: {
+      ...jest.configs['flat/recommended'].rules,
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'see*'] }],
+    },
+  },
+]);
