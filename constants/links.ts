@@ -21,5 +21,6 @@ export const links = {
   reportEditor: (id: string): string => `/reports/${id}/edit`,
   inboxReport: (id: string): string => `/staff/inbox/${id}`,
   staffList: (topic: string): string => `/staff/${topic}`,
+  staffCreator: (topic: string): string => `/staff/${topic}/new`,
   staffEditor: (topic: string, id: string): string => `/staff/${topic}/${id}`,
 };

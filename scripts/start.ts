@@ -1,12 +1,15 @@
 import { expoEnvironment, main, run, type Environment } from './lib/commands';
-import { uploadDemoPictures } from './lib/demoTown';
+import { loadDemoTown, uploadDemoPictures } from './lib/demoTown';
 import { localNetworkAddress, shareOnLocalNetwork } from './lib/localNetwork';
 import { demoSettings, runSql, startLocalSupabase } from './lib/localSupabase';
 import { assertUsable, readSettings } from './lib/settings';
 
 async function startDemoTown(address: string | undefined): Promise<Environment> {
+  const startedAt = new Date();
   const local = await startLocalSupabase({ reset: false });
-  await uploadDemoPictures(local);
+  // A database that was there before may hold someone's work, and is left as it is.
+  const justSeeded = await runSql(local, 'select from surveys where updated_at >= $1', [startedAt]);
+  await (justSeeded.length > 0 ? loadDemoTown(local) : uploadDemoPictures(local));
   const url = address ? await shareOnLocalNetwork(local.url, address) : local.url;
   const accounts = await runSql<{ email: string; job: string }>(
     local,

@@ -22,10 +22,7 @@ export function createStore(): AppStore {
         });
       });
     },
-    saveNow: async (slice) => {
-      await persistor.flush();
-      if (failedWrites.has(slice)) throw new Error(`Could not store ${slice}.`);
-    },
+    saveNow: () => persistor.flush().then(() => failedWrites),
   };
 
   const store = configureStore({
@@ -40,5 +37,5 @@ export function createStore(): AppStore {
   });
   const persistor = persistStore(store);
 
-  return { ...store, flush: persistor.flush };
+  return { ...store, saveNow: services.saveNow };
 }

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { privateDataWiped } from './account/slice';
 
 export type ToastMessage = {
   text: string;
@@ -30,6 +31,8 @@ export const noticesSlice = createSlice({
       state.pendingLink = null;
     },
   },
+  // A waiting banner may quote a reply to the last user's report.
+  extraReducers: (builder) => builder.addCase(privateDataWiped, () => initialState),
 });
 
 export const { toastShown, toastClosed, linkRequested, linkTaken } = noticesSlice.actions;

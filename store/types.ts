@@ -7,8 +7,8 @@ export type { RootState };
 /** What thunks share that is not state. */
 export type Services = {
   until: (condition: (state: RootState) => boolean) => Promise<void>;
-  /** Resolves once the slice is safely on the phone, and rejects if it could not be written. */
-  saveNow: (slice: keyof RootState) => Promise<void>;
+  /** Writes whatever is waiting to be stored. Resolves to the slices that could not be written. */
+  saveNow: () => Promise<ReadonlySet<string>>;
   /** Work under way, by key, for a second caller to join. */
   flights: Map<string, Promise<boolean>>;
   replyOrder: ReplyOrder;
@@ -16,5 +16,5 @@ export type Services = {
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch; flush: () => Promise<unknown> };
+export type AppStore = Store<RootState> & { dispatch: AppDispatch; saveNow: Services['saveNow'] };
 export type Stop = () => void;

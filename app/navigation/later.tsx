@@ -40,7 +40,7 @@ export function LaterScreen({ route }: { route: { name: string; params?: object 
   useEffect(() => void dispatch(firstScreenShown()), [dispatch]);
 
   if (typeof code === 'object' && isRestored) {
-    const { id = '', topic = '' } = (route.params ?? {}) as Partial<RouteParams>;
+    const { id = '', topic } = (route.params ?? {}) as RouteParams;
     return createElement(code.screens[route.name as LaterRouteName](), { id: String(id).toLowerCase(), topic });
   }
   return (

@@ -1,11 +1,24 @@
 import type { ComponentType } from 'react';
+import { SignInScreen } from '../auth/SignInScreen';
 import { AccessibilityScreen } from '../resident/AccessibilityScreen';
 import { AlertScreen } from '../resident/AlertScreen';
+import { EditReportScreen } from '../resident/EditReportScreen';
 import { EventScreen } from '../resident/EventScreen';
+import { NewReportScreen } from '../resident/NewReportScreen';
 import { NewsItemScreen } from '../resident/NewsItemScreen';
 import { NotFoundScreen } from '../resident/NotFoundScreen';
+import { NotificationsScreen } from '../resident/NotificationsScreen';
+import { ReportScreen } from '../resident/ReportScreen';
+import { ReportsScreen } from '../resident/ReportsScreen';
 import { SurveyScreen } from '../resident/SurveyScreen';
 import { SurveysScreen } from '../resident/SurveysScreen';
+import { CreateScreen } from '../staff/CreateScreen';
+import { DeclarationEditorScreen } from '../staff/DeclarationEditorScreen';
+import { EditScreen } from '../staff/EditScreen';
+import { InboxReportScreen } from '../staff/InboxReportScreen';
+import { InboxScreen } from '../staff/InboxScreen';
+import { StaffListScreen } from '../staff/StaffListScreen';
+import { StaffScreen } from '../staff/StaffScreen';
 import { AlertsScreen } from '../tabs/AlertsScreen';
 import { EventsScreen } from '../tabs/EventsScreen';
 import { MoreScreen } from '../tabs/MoreScreen';
@@ -26,5 +39,18 @@ export const screens: Record<LaterRouteName, () => ComponentType<RouteParams>> =
   surveys: () => SurveysScreen,
   survey: () => SurveyScreen,
   accessibility: () => AccessibilityScreen,
+  notifications: () => NotificationsScreen,
+  signIn: () => SignInScreen,
+  newReport: () => NewReportScreen,
+  reports: () => ReportsScreen,
+  report: () => ReportScreen,
+  reportEditor: () => EditReportScreen,
+  staff: () => StaffScreen,
+  staffList: () => StaffListScreen,
+  staffCreator: () => CreateScreen,
+  staffEditor: () => EditScreen,
+  declarationEditor: () => DeclarationEditorScreen,
+  inbox: () => InboxScreen,
+  inboxReport: () => InboxReportScreen,
   notFound: () => NotFoundScreen,
 };

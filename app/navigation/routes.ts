@@ -1,4 +1,7 @@
 import { links } from '@/constants/links';
+import { topics, type Topic } from '@/lib/rules/topics';
+
+const TOPIC = `:topic(${topics.join('|')})`;
 
 export const tabs = ['dashboard', 'events', 'alerts', 'news', 'more'] as const;
 
@@ -15,13 +18,26 @@ export const routes = {
   surveys: { path: links.surveys, under: 'more' },
   survey: { path: links.survey(':id'), under: 'surveys' },
   accessibility: { path: links.accessibility, under: 'more' },
+  notifications: { path: links.notifications, under: 'more' },
+  signIn: { path: links.signIn, under: 'more' },
+  newReport: { path: links.newReport, under: 'more' },
+  reports: { path: links.reports, under: 'more' },
+  report: { path: links.report(':id'), under: 'reports' },
+  reportEditor: { path: links.reportEditor(':id'), under: 'report' },
+  staff: { path: links.staff, under: 'more' },
+  staffList: { path: links.staffList(TOPIC), under: 'staff' },
+  staffCreator: { path: links.staffCreator(TOPIC), under: 'staffList' },
+  staffEditor: { path: links.staffEditor(TOPIC, ':id'), under: 'staffList' },
+  declarationEditor: { path: links.declarationEditor, under: 'staff' },
+  inbox: { path: links.inbox, under: 'staff' },
+  inboxReport: { path: links.inboxReport(':id'), under: 'inbox' },
   notFound: { path: '/*', under: 'dashboard' },
 } as const;
 
 export type Tab = (typeof tabs)[number];
 export type RouteName = keyof typeof routes;
 export type LaterRouteName = Exclude<RouteName, 'dashboard'>;
-export type RouteParams = { id: string; topic: string };
+export type RouteParams = { id: string; topic: Topic };
 
 export const isTab = (name: string): name is Tab => tabs.includes(name as Tab);
 

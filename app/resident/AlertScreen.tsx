@@ -3,7 +3,7 @@ import { AlertDetail } from '@/components/alerts/AlertDetail';
 import { alertTexts } from '@/constants/texts/alerts';
 import { alertSource } from '@/store/content/sources';
 import type { RouteParams } from '../navigation/routes';
-import { ItemScreen } from '../navigation/Screen';
+import { ItemScreen } from '../navigation/ItemScreen';
 
 export const AlertScreen = ({ id }: RouteParams): ReactElement => (
   <ItemScreen title={alertTexts.title} source={alertSource} id={id}>

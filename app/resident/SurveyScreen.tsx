@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
-import { Headline } from '@/components/ui/Headline';
+import { SurveyDetail } from '@/components/surveys/SurveyDetail';
+import { LoadState } from '@/components/ui/LoadState';
 import { surveyTexts } from '@/constants/texts/surveys';
-import { fullMoment } from '@/lib/rules/timeLabels';
+import { useItem } from '@/hooks/useItem';
 import { surveySource } from '@/store/content/sources';
+import { FormScreen } from '../navigation/FormScreen';
 import type { RouteParams } from '../navigation/routes';
-import { ItemScreen } from '../navigation/Screen';
 
-export const SurveyScreen = ({ id }: RouteParams): ReactElement => (
-  <ItemScreen title={surveyTexts.title} source={surveySource} id={id}>
-    {(survey) => <Headline title={survey.title} caption={fullMoment(survey.closesAt)} text={survey.description} />}
-  </ItemScreen>
-);
+export function SurveyScreen({ id }: RouteParams): ReactElement {
+  const state = useItem(surveySource, id);
+  return (
+    <FormScreen title={surveyTexts.title} onRefresh={state.refresh}>
+      {(close) => (
+        <>
+          <LoadState of={state} />
+          {state.item && <SurveyDetail survey={state.item} onDone={close} />}
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
-import { SurveyCard } from '@/components/surveys/SurveyCard';
-import { ListView } from '@/components/ui/ListView';
+import { ListedSurvey } from '@/components/surveys/ListedSurvey';
 import { surveyTexts } from '@/constants/texts/surveys';
 import { useChainedLists } from '@/hooks/useList';
 import { surveyLists } from '@/store/content/sources';
-import { Screen } from '../navigation/Screen';
+import { ListScreen } from '../navigation/ListScreen';
 
 export function SurveysScreen(): ReactElement {
   const list = useChainedLists(surveyLists.open, surveyLists.closed);
   return (
-    <Screen title={surveyTexts.listTitle} onRefresh={list.refresh}>
-      <ListView
-        list={list}
-        renderRow={(survey) => <SurveyCard survey={survey} />}
-        empty={{ icon: 'bar-chart-2', title: surveyTexts.none }}
-      />
-    </Screen>
+    <ListScreen
+      title={surveyTexts.listTitle}
+      list={list}
+      renderRow={(survey) => <ListedSurvey survey={survey} />}
+      empty={{ icon: 'bar-chart-2', title: surveyTexts.none }}
+    />
   );
 }

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AlertRow } from '@/components/alerts/AlertRow';
 import { Chips } from '@/components/ui/Chips';
-import { ListView } from '@/components/ui/ListView';
 import { alertTexts } from '@/constants/texts/alerts';
 import { commonTexts } from '@/constants/texts/common';
 import { dashboardTexts } from '@/constants/texts/dashboard';
@@ -12,7 +11,7 @@ import { useNoAlertsLine } from '@/hooks/useNoAlertsLine';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
 import { rankAlerts } from '@/lib/rules/alerts/ranking';
 import { alertLists } from '@/store/content/sources';
-import { Screen } from '../navigation/Screen';
+import { ListScreen } from '../navigation/ListScreen';
 
 export function AlertsScreen(): ReactElement {
   const [segment, setSegment] = useState<keyof typeof alertLists>('current');
@@ -22,27 +21,26 @@ export function AlertsScreen(): ReactElement {
   const noAlerts = useNoAlertsLine(list);
   useShownAlerts(isCurrent ? items : []);
   return (
-    <Screen title={commonTexts.tabs.alerts} onRefresh={list.refresh}>
-      <ListView
-        list={{ ...list, items }}
-        renderRow={(alert) => <AlertRow alert={alert} />}
-        empty={{
-          icon: noAlerts.isCertain ? 'check-circle' : 'clock',
-          title: isCurrent ? noAlerts.text : alertTexts.noneResolved,
-        }}
-        failedTitle={dashboardTexts.alerts.failed}
-        header={
-          <View className="mb-1">
-            <Chips
-              label={alertTexts.segmentsLabel}
-              options={alertTexts.segments}
-              value={segment}
-              onChange={setSegment}
-              stretch
-            />
-          </View>
-        }
-      />
-    </Screen>
+    <ListScreen
+      title={commonTexts.tabs.alerts}
+      list={{ ...list, items }}
+      renderRow={(alert) => <AlertRow alert={alert} />}
+      empty={{
+        icon: noAlerts.isCertain ? 'check-circle' : 'clock',
+        title: isCurrent ? noAlerts.text : alertTexts.noneResolved,
+      }}
+      failedTitle={dashboardTexts.alerts.failed}
+      header={
+        <View className="mb-1">
+          <Chips
+            label={alertTexts.segmentsLabel}
+            options={alertTexts.segments}
+            value={segment}
+            onChange={setSegment}
+            stretch
+          />
+        </View>
+      }
+    />
   );
 }

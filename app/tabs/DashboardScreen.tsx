@@ -5,6 +5,8 @@ import { CountTiles } from '@/components/dashboard/CountTiles';
 import { EventsBlock } from '@/components/dashboard/EventsBlock';
 import { NewsBlock } from '@/components/dashboard/NewsBlock';
 import { SurveysBlock } from '@/components/dashboard/SurveysBlock';
+import { ReportPrompt } from '@/components/reports/ReportPrompt';
+import { Card } from '@/components/ui/Card';
 import { LoadState } from '@/components/ui/LoadState';
 import { Page } from '@/components/ui/Page';
 import { Scroll } from '@/components/ui/Scroll';
@@ -57,6 +59,11 @@ export function DashboardScreen(): ReactElement {
             <NewsBlock />
             <SurveysBlock />
           </>
+        )}
+        {hasAnswer && isFirstScreenUp && (
+          <Card>
+            <ReportPrompt />
+          </Card>
         )}
       </Scroll>
     </Page>

@@ -2,13 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EventRow } from '@/components/events/EventRow';
 import { Chips } from '@/components/ui/Chips';
-import { ListView } from '@/components/ui/ListView';
 import { commonTexts } from '@/constants/texts/common';
 import { eventTexts } from '@/constants/texts/events';
 import { useList } from '@/hooks/useList';
 import type { CategoryFilter, Period } from '@/lib/rules/events/event';
 import { eventList } from '@/store/content/sources';
-import { Screen } from '../navigation/Screen';
+import { ListScreen } from '../navigation/ListScreen';
 
 export function EventsScreen(): ReactElement {
   const [period, setPeriod] = useState<Period>('upcoming');
@@ -16,29 +15,28 @@ export function EventsScreen(): ReactElement {
   const list = useList(eventList(period, category));
   const empty = eventTexts.empty[period];
   return (
-    <Screen title={commonTexts.tabs.events} onRefresh={list.refresh}>
-      <ListView
-        list={list}
-        renderRow={(event) => <EventRow event={event} hasThumbnail />}
-        empty={{ icon: 'calendar', title: category === 'all' ? empty : eventTexts.emptyInCategory(empty) }}
-        header={
-          <View className="mb-1 gap-2">
-            <Chips
-              label={eventTexts.periodLabel}
-              options={eventTexts.periods}
-              value={period}
-              onChange={setPeriod}
-              stretch
-            />
-            <Chips
-              label={eventTexts.categoryLabel}
-              options={{ all: eventTexts.allCategories, ...eventTexts.categories }}
-              value={category}
-              onChange={setCategory}
-            />
-          </View>
-        }
-      />
-    </Screen>
+    <ListScreen
+      title={commonTexts.tabs.events}
+      list={list}
+      renderRow={(event) => <EventRow event={event} hasThumbnail />}
+      empty={{ icon: 'calendar', title: category === 'all' ? empty : eventTexts.emptyInCategory(empty) }}
+      header={
+        <View className="mb-1 gap-2">
+          <Chips
+            label={eventTexts.periodLabel}
+            options={eventTexts.periods}
+            value={period}
+            onChange={setPeriod}
+            stretch
+          />
+          <Chips
+            label={eventTexts.categoryLabel}
+            options={{ all: eventTexts.allCategories, ...eventTexts.categories }}
+            value={category}
+            onChange={setCategory}
+          />
+        </View>
+      }
+    />
   );
 }

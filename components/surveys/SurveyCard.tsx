@@ -4,6 +4,7 @@ import { links } from '@/constants/links';
 import { surveyTexts } from '@/constants/texts/surveys';
 import { useClock } from '@/hooks/useClock';
 import { useIsLargeText } from '@/hooks/useLayout';
+import { useAppSelector } from '@/hooks/useStore';
 import { spoken } from '@/lib/rules/phrases';
 import { surveyCaption, surveyDeadline } from '@/lib/rules/surveys/labels';
 import { isOpen, type Survey } from '@/lib/rules/surveys/survey';
@@ -13,17 +14,27 @@ import { Tile } from '../ui/Tile';
 import { washes } from '../ui/tones';
 import { Touch } from '../ui/Touch';
 
-export const SurveyCard = memo(function SurveyCard({ survey }: { survey: Survey }): ReactElement {
+type Props = { survey: Survey; summary?: string };
+
+export const SurveyCard = memo(function SurveyCard({ survey, summary }: Props): ReactElement {
+  const hasResponded = useAppSelector((state) => state.account.user !== null && survey.id in state.responses.items);
   const { deadline, isStillOpen } = useClock((now) => ({
     deadline: surveyDeadline(survey, now),
     isStillOpen: isOpen(survey, now),
   }));
   const tone = isStillOpen ? 'good' : 'muted';
-  const canTakePart = isStillOpen;
+  const canTakePart = isStillOpen && !hasResponded;
   return (
     <Touch
       link={links.survey(survey.id)}
-      label={spoken(survey.title, surveyCaption(survey), deadline, canTakePart && surveyTexts.takePart)}
+      label={spoken(
+        survey.title,
+        surveyCaption(survey),
+        deadline,
+        summary,
+        hasResponded && surveyTexts.responded,
+        canTakePart && surveyTexts.takePart,
+      )}
     >
       <IconLine icon="clock" text={deadline} colour={tone} strong className={`px-3.5 py-2 ${washes[tone]}`} />
       <View className="gap-3 p-3.5">
@@ -36,6 +47,8 @@ export const SurveyCard = memo(function SurveyCard({ survey }: { survey: Survey 
             </Text>
           </View>
         </View>
+        {!!summary && <Text size="caption">{summary}</Text>}
+        {hasResponded && <IconLine icon="check-circle" text={surveyTexts.responded} colour="good" strong />}
         {canTakePart && (
           <Text strong colour="onSolid" className="overflow-hidden rounded-button bg-brand p-3 text-center">
             {surveyTexts.takePart}

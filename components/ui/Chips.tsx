@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -15,6 +16,7 @@ type Props<Value extends string> = {
 
 /** Chooses one of a few. The chosen one has a tick, so nothing rests on colour. */
 export function Chips<Value extends string>({ label, options, value, onChange, stretch }: Props<Value>): ReactElement {
+  const segment = useIsLargeText() ? 'grow rounded-button' : 'flex-1 rounded-button';
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {(Object.entries(options) as [Value, string][]).map(([option, text]) => {
@@ -27,7 +29,7 @@ export function Chips<Value extends string>({ label, options, value, onChange, s
             label={text}
             onPress={() => onChange(option)}
             className={`max-w-full flex-row items-center justify-center gap-1.5 border px-3.5 ${
-              stretch ? 'grow rounded-button' : 'rounded-bar'
+              stretch ? segment : 'rounded-bar'
             } ${isChosen ? 'border-brand bg-brand-wash' : 'border-line bg-card'}`}
           >
             {isChosen && <Icon name="check" size="small" colour="brand" />}

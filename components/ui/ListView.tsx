@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 const LOOK_AHEAD = 5;
 
-type Props<Item> = {
+export type ListViewProps<Item> = {
   list: PagedList<Item>;
   renderRow: (item: Item) => ReactElement;
   empty: Emptiness | false;
@@ -26,7 +26,7 @@ export function ListView<Item extends Identified>({
   empty,
   header,
   failedTitle,
-}: Props<Item>): ReactElement {
+}: ListViewProps<Item>): ReactElement {
   const { items, nextPage, checkedAt } = list;
   const [reached, setReached] = useState(0);
   const loadNextPage = useEffectEvent(() => nextPage?.load());

@@ -10,6 +10,8 @@ import { Touch, type Action } from './Touch';
 type Props = Action & {
   leading: ReactNode;
   title: string;
+  /** Only for a title that is the start of a longer text. */
+  titleLines?: number;
   caption?: string;
   pills?: ReactNode;
   /** In place of the chevron. */
@@ -18,14 +20,16 @@ type Props = Action & {
   label?: string;
 };
 
-export function Row({ leading, title, caption, pills, trailing, label, ...action }: Props): ReactElement {
+export function Row({ leading, title, titleLines, caption, pills, trailing, label, ...action }: Props): ReactElement {
   const hasRoom = !useIsLargeText();
   return (
     <Touch {...action} label={label ?? spoken(title, caption)} className="flex-row items-center gap-3 p-3.5">
       {hasRoom && leading}
       <View className="flex-1 gap-0.5">
         {pills && <Pills>{pills}</Pills>}
-        <Text strong>{title}</Text>
+        <Text strong numberOfLines={titleLines}>
+          {title}
+        </Text>
         {!!caption && (
           <Text size="caption" colour="muted">
             {caption}

@@ -11,6 +11,14 @@ export class Failure extends Error {
     this.kind = kind;
     this.reason = reason;
   }
+
+  get wasAnswered(): boolean {
+    return this.kind === 'server' || this.kind === 'refused';
+  }
+}
+
+export function refuse(reason: string): never {
+  throw new Failure('refused', reason);
 }
 
 export const asFailure = (error: unknown): Failure => (error instanceof Failure ? error : new Failure('server'));

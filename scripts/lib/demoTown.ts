@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { escapeLiteral } from 'pg';
 import sharp from 'sharp';
 import { runSql, serviceClient, startLocalSupabase, type LocalSupabase } from './localSupabase';
 
@@ -18,10 +19,10 @@ export async function uploadDemoPictures(local: LocalSupabase): Promise<void> {
 }
 
 export async function loadDemoTown(local: LocalSupabase): Promise<void> {
-  await runSql(
-    local,
-    ['scripts/sql/empty-town.sql', 'supabase/seed.sql'].map((file) => readFileSync(file, 'utf8')).join('\n'),
-  );
+  // In this computer's zone, so that the coffee morning is in the morning.
+  const zone = `set time zone ${escapeLiteral(new Intl.DateTimeFormat().resolvedOptions().timeZone)};`;
+  const files = ['scripts/sql/empty-town.sql', 'supabase/seed.sql'].map((file) => readFileSync(file, 'utf8'));
+  await runSql(local, [zone, ...files].join('\n'));
   await uploadDemoPictures(local);
 }
 

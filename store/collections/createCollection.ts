@@ -14,17 +14,13 @@ import {
 export type Collection<Item> = {
   name: string;
   reducer: Reducer<CollectionState<Item>>;
-  format: SavedFormat<CollectionState<Item>>;
   select: (state: object) => CollectionState<Item>;
   delivered: ActionCreatorWithPayload<Delivery<Item>>;
   confirmed: ActionCreatorWithPayload<Confirmation>;
 };
 
 /** The one home of a topic's items. The dashboard, the list and the detail all select from it. */
-export function createCollection<Item extends Identified>(
-  name: string,
-  options: CollectionOptions<Item>,
-): Collection<Item> {
+export function createCollection<Item extends Identified>(name: string, emptiedBy: string[] = []): Collection<Item> {
   type State = CollectionState<Item>;
   const delivered = createAction<Delivery<Item>>(`${name}/delivered`);
   const confirmed = createAction<Confirmation>(`${name}/confirmed`);
@@ -32,11 +28,19 @@ export function createCollection<Item extends Identified>(
     name,
     delivered,
     confirmed,
-    format: collectionFormat(options),
     select: (state) => (state as Record<string, State>)[name] as State,
     reducer: (state = emptyCollection, action) => {
       if (delivered.match(action)) return afterDelivery(state, action.payload);
-      return confirmed.match(action) ? afterConfirmation(state, action.payload) : state;
+      if (confirmed.match(action)) return afterConfirmation(state, action.payload);
+      return emptiedBy.includes(action.type) ? emptyCollection : state;
     },
   };
 }
+
+export const createSavedCollection = <Item extends Identified>(
+  name: string,
+  options: CollectionOptions<Item> & { emptiedBy?: string[] },
+): Collection<Item> & { format: SavedFormat<CollectionState<Item>> } => ({
+  ...createCollection<Item>(name, options.emptiedBy),
+  format: collectionFormat(options),
+});

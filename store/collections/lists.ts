@@ -7,14 +7,16 @@ import type { Collection } from './createCollection';
 export type ListSource<Item> = {
   collection: Collection<Item>;
   listing: Listing<Item>;
+  ownerId?: string;
   fetch: (after?: Item) => Promise<Timed<Page<Item>>>;
 };
 
 export const pageRead = <Item extends Identified>(
-  { collection, listing, fetch }: ListSource<Item>,
+  { collection, listing, ownerId, fetch }: ListSource<Item>,
   after?: Item,
 ): Read<Timed<Page<Item>>> => ({
-  key: after ? `${listing.key}/after/${after.id}` : listing.key,
+  key: [listing.key, ownerId, after?.id].filter(Boolean).join('/'),
+  ownerId,
   fetch: () => fetch(after),
   apply: (page) => (dispatch, getState) => {
     const { items, cursors } = collection.select(getState());

@@ -1,6 +1,5 @@
 import { newsBodyRead, selectDashboardNewsIds, selectIsNewsBodyNeeded } from '../content/bodyReads';
 import { load } from '../reads/load';
-import { selectAreCachesRestored } from '../rootReducer';
 import type { AppStore, Stop } from '../types';
 import { watch } from '../watch';
 
@@ -8,12 +7,12 @@ import { watch } from '../watch';
 export function keepBodies(store: AppStore): Stop {
   function fetchMissing(): void {
     const state = store.getState();
-    if (!selectAreCachesRestored(state)) return;
+
     for (const id of selectDashboardNewsIds(state)) {
       if (selectIsNewsBodyNeeded(state, id)) void store.dispatch(load(newsBodyRead(id)));
     }
   }
 
   fetchMissing();
-  return watch(store, (state) => selectAreCachesRestored(state) && state.news.checkedAt, fetchMissing);
+  return watch(store, (state) => state.news.checkedAt, fetchMissing);
 }

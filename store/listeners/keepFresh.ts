@@ -23,7 +23,7 @@ export function keepFresh(store: AppStore): Stop {
     dispatch(foregroundChanged(isVisible));
     clearTimeout(timer);
     // The system may end a background app without notice.
-    if (!isVisible) void store.flush();
+    if (!isVisible) void store.saveNow();
     wake();
   }
 

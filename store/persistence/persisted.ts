@@ -33,6 +33,7 @@ export function persisted<State>(
   disk: Disk,
 ): Reducer<State> {
   let storedText: string | null = null;
+  let writing = Promise.resolve();
 
   async function getItem(key: string): Promise<Partial<State> | undefined> {
     if (!isNeededAtLaunch) await disk.afterFirstScreen();
@@ -47,10 +48,10 @@ export function persisted<State>(
 
   async function setItem(key: string, state: State): Promise<void> {
     const text = JSON.stringify({ version, data: pick({ ...state, _persist: undefined }) });
-    if (text === storedText) return;
+    if (text !== storedText) writing = storage.write(key, text);
     storedText = text;
     try {
-      await storage.write(key, text);
+      await writing;
       disk.failedWrites.delete(name);
     } catch {
       storedText = null;

@@ -1,6 +1,7 @@
 import { SECOND } from '@/constants/durations';
 import { asFailure } from '@/lib/rules/failure';
 import type { Problem } from '@/lib/rules/freshness';
+import { selectUserId } from '../account/slice';
 import { clockCorrected } from '../clock';
 import { selectAreCachesRestored } from '../rootReducer';
 import type { RootState, Thunk } from '../types';
@@ -11,11 +12,30 @@ const SLOW_AFTER = 3 * SECOND;
 /** Anything the app reads from the server. Loading, failing and freshness work the same for all. */
 export type Read<Reply extends object = object> = {
   key: string;
+  /** A private reply counts only while this user is the one signed in. */
+  ownerId?: string;
   /** What must be back from storage first, so that it cannot overwrite the reply. */
   isReady?: (state: RootState) => boolean;
   fetch(state: RootState): Promise<Reply>;
   apply(reply: Reply): Thunk;
 };
+
+const land =
+  (read: Read, reply: object, ticket: number): Thunk =>
+  (dispatch, getState, { replyOrder }) => {
+    const isNewest = replyOrder.land(ticket, () => {
+      if (!read.ownerId || read.ownerId === selectUserId(getState())) dispatch(read.apply(reply));
+    });
+    if (isNewest && 'serverTime' in reply) {
+      dispatch(clockCorrected({ serverTime: Number(reply.serverTime), phoneTime: Date.now() }));
+    }
+  };
+
+/** Takes a write's answer as the newest word, which no read that left earlier can undo. */
+export const applyNow =
+  (read: Read, reply: object): Thunk =>
+  (dispatch, _getState, { replyOrder }) =>
+    dispatch(land(read, reply, replyOrder.begin()));
 
 const run =
   (read: Read): Thunk<Promise<boolean>> =>
@@ -26,17 +46,12 @@ const run =
     const slowTimer = setTimeout(() => dispatch(readSlowed(key)), SLOW_AFTER);
     dispatch(readStarted(key));
     try {
-      const reply = await read.fetch(getState());
-      const isNewest = replyOrder.land(ticket, () => dispatch(read.apply(reply)));
-      if (isNewest && 'serverTime' in reply) {
-        dispatch(clockCorrected({ serverTime: Number(reply.serverTime), phoneTime: Date.now() }));
-      }
+      dispatch(land(read, await read.fetch(getState()), ticket));
       dispatch(readSucceeded(key));
       return true;
     } catch (error) {
       replyOrder.abandon(ticket);
-      const { kind } = asFailure(error);
-      dispatch(readFailed({ key, failure: kind === 'unreachable' || kind === 'noSession' ? 'unreachable' : 'server' }));
+      dispatch(readFailed({ key, failure: asFailure(error).wasAnswered ? 'server' : 'unreachable' }));
       return false;
     } finally {
       clearTimeout(slowTimer);

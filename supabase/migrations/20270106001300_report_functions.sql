@@ -36,6 +36,50 @@ begin
   return private.page((select jsonb_agg(private.report_json(report)) from public.reports report where id = item_id and user_id = auth.uid()), 2);
 end $$;
 
+-- The id is the caller's, so a repeated call files nothing and answers with the same report.
+create function public.file_report(item_id uuid, fields jsonb) returns jsonb
+language plpgsql set search_path = '' as $$
+begin
+  insert into public.reports (id, category, description, lat, lng, address, photo_keys)
+  select item_id, category, description, lat, lng, address, coalesce(photo_keys, '{}')
+  from jsonb_populate_record(null::public.reports, fields)
+  on conflict (id) do nothing;
+  if not exists (select from public.reports where id = item_id and user_id = auth.uid()) then
+    raise insufficient_privilege using message = 'That id is taken.';
+  end if;
+  return public.my_report(item_id);
+end $$;
+
+-- A row policy refuses by touching no row. This says why.
+create function private.refuse_if_locked(item_id uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if exists (select from public.reports where id = item_id and user_id = auth.uid() and status <> 'submitted') then
+    raise exception 'This report is locked.' using hint = 'report_locked';
+  end if;
+end $$;
+
+create function public.edit_report(item_id uuid, fields jsonb) returns jsonb
+language plpgsql set search_path = '' as $$
+begin
+  update public.reports report set (category, description, lat, lng, address, photo_keys) =
+    (select category, description, lat, lng, address, photo_keys from jsonb_populate_record(report, fields))
+  where id = item_id;
+  if not found then
+    perform private.refuse_if_locked(item_id);
+    raise exception 'You have no such report.' using hint = 'gone';
+  end if;
+  return public.my_report(item_id);
+end $$;
+
+create function public.delete_report(item_id uuid) returns jsonb
+language plpgsql set search_path = '' as $$
+begin
+  delete from public.reports where id = item_id;
+  perform private.refuse_if_locked(item_id);
+  return public.my_report(item_id);
+end $$;
+
 -- Two branches, so that each can use its partial index.
 create function public.inbox(is_open boolean, after_at timestamptz default 'infinity', after_id uuid default null) returns jsonb
 language plpgsql stable set search_path = '' as $$
@@ -86,5 +130,7 @@ begin
   return public.inbox_report(item_id);
 end $$;
 
-revoke all on function public.my_reports, public.my_report, public.inbox, public.inbox_report, public.answer_report from public;
-grant execute on function public.my_reports, public.my_report, public.inbox, public.inbox_report, public.answer_report to authenticated;
+revoke all on function public.my_reports, public.my_report, public.file_report, public.edit_report, public.delete_report,
+  public.inbox, public.inbox_report, public.answer_report from public;
+grant execute on function public.my_reports, public.my_report, public.file_report, public.edit_report, public.delete_report,
+  public.inbox, public.inbox_report, public.answer_report to authenticated;

@@ -41,8 +41,10 @@ declare
 begin
   execute format(
     'select jsonb_agg(picked) from (
-      select id, $1 as topic, title, status, updated_at from %s
-      where (updated_at, id) < ($2, $3) order by updated_at desc, id desc limit 20) picked', private.content_table(topic))
+      select id, $1 as topic, title, %s as status, updated_at from %s
+      where (updated_at, id) < ($2, $3) order by updated_at desc, id desc limit 20) picked',
+    case topic when 'surveys' then $q$case when status = 'open' and closes_at < now() then 'closed' else status end$q$ else 'status' end,
+    private.content_table(topic))
   into items using topic, after_at, after_id;
   return private.page(items, 20);
 end $$;
@@ -107,6 +109,16 @@ begin
   return public.staff_item(topic, item_id);
 end $$;
 
+create function public.delete_draft(topic text, item_id uuid) returns jsonb
+language plpgsql set search_path = '' as $$
+begin
+  execute format('delete from %s where id = $1', private.content_table(topic)) using item_id;
+  if private.editable_json(topic, item_id) is not null then
+    raise exception 'Only a draft can be deleted.' using hint = 'illegal_move';
+  end if;
+  return public.staff_item(topic, item_id);
+end $$;
+
 -- Moves a live alert on, or adds a note to its timeline, or both. Repeating the last call changes nothing.
 create function public.change_alert(item_id uuid, new_status text, new_note text, seen_version timestamptz) returns jsonb
 language plpgsql set search_path = '' as $$
@@ -153,5 +165,7 @@ begin
   return public.staff_page(page_slug);
 end $$;
 
-revoke all on function public.staff_items, public.staff_item, public.save_content, public.change_alert, public.staff_page, public.save_page from public;
-grant execute on function public.staff_items, public.staff_item, public.save_content, public.change_alert, public.staff_page, public.save_page to authenticated;
+revoke all on function public.staff_items, public.staff_item, public.save_content, public.delete_draft,
+  public.change_alert, public.staff_page, public.save_page from public;
+grant execute on function public.staff_items, public.staff_item, public.save_content, public.delete_draft,
+  public.change_alert, public.staff_page, public.save_page to authenticated;

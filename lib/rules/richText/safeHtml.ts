@@ -9,7 +9,7 @@ const LESS_THAN_AS_TEXT = /<(?![/!?a-z])/gi;
 export const isSafeLink = (url: string): boolean => /^(https?:\/\/|mailto:|tel:)/i.test(url);
 
 /** Keeps structure and text. Styles go too, so pasted colours and sizes cannot fight the theme. */
-export function safeHtml(html: string, ownPicturesUrl: string): string {
+export function safeHtml(html: string, ownPicturesUrl: string, otherTags: 'dropped' | 'text' = 'dropped'): string {
   return new FilterXSS({
     allowList: {
       ...Object.fromEntries(PLAIN_TAGS.split(' ').map((tag) => [tag, []])),
@@ -19,8 +19,10 @@ export function safeHtml(html: string, ownPicturesUrl: string): string {
       td: ['colspan', 'rowspan'],
       th: ['colspan', 'rowspan', 'scope'],
     },
-    stripIgnoreTagBody: ['script', 'style', 'iframe', 'object', 'title', 'xml'],
-    stripIgnoreTag: true,
+    ...(otherTags === 'dropped' && {
+      stripIgnoreTag: true,
+      stripIgnoreTagBody: ['script', 'style', 'iframe', 'object', 'title', 'xml'],
+    }),
     // A wide table scrolls by itself, so the keyboard must be able to reach it.
     onTag: (tag, _source, { isClosing }) => (tag === 'table' && !isClosing ? '<table tabindex="0">' : undefined),
     onTagAttr: (_tag, name, rawValue, isAllowed) => {

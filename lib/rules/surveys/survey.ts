@@ -27,5 +27,7 @@ export const surveySchema = v.object({
 export type Question = v.InferOutput<typeof questionSchema>;
 export type Survey = v.InferOutput<typeof surveySchema>;
 
+export const hasOptions = (type: Question['type']): boolean => type === 'single' || type === 'multi';
+
 /** The server sends no survey before it opens, so only the deadline is left to check. */
 export const isOpen = (survey: Survey, now: number): boolean => survey.status === 'open' && now <= survey.closesAt;

@@ -22,7 +22,8 @@ export function serve(handle: (request: Request) => Promise<object>): void {
       if (request.method !== 'POST') throw new Refusal(405, 'Use POST.');
       return Response.json(await handle(request), { headers: cors });
     } catch (error) {
-      if (error instanceof Refusal) return Response.json({ error: error.message }, { status: error.status, headers: cors });
+      if (error instanceof Refusal)
+        return Response.json({ error: error.message }, { status: error.status, headers: cors });
       console.error(error);
       return Response.json({ error: 'The request failed.' }, { status: 500, headers: cors });
     }

@@ -15,7 +15,8 @@ const registration = v.pipe(
 
 serve(async (request) => {
   const body = v.safeParse(registration, await request.text());
-  if (!body.success) throw new Refusal(400, 'Send an id of 16 to 200 characters, and topics out of alerts, events, news and surveys.');
+  if (!body.success)
+    throw new Refusal(400, 'Send an id of 16 to 200 characters, and topics out of alerts, events, news and surveys.');
   const caller = await callerOf(request);
   if (caller === 'deleted') throw new Refusal(401, 'The account has been deleted.');
 

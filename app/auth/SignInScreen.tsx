@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { AccountDetail } from '@/components/account/AccountDetail';
+import { SignInForm } from '@/components/account/SignInForm';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { accountTexts } from '@/constants/texts/account';
+import { useTell } from '@/hooks/useNotices';
+import { useAppSelector } from '@/hooks/useStore';
+import { isRestored } from '@/store/persistence/persisted';
+import { FormScreen } from '../navigation/FormScreen';
+
+export function SignInScreen(): ReactElement {
+  const tell = useTell();
+  const account = useAppSelector((state) => state.account);
+  return (
+    <FormScreen title={account.user ? accountTexts.title : accountTexts.signIn}>
+      {(close) => {
+        if (!isRestored(account)) return <Placeholder />;
+        if (account.user) return <AccountDetail user={account.user} />;
+        return (
+          <SignInForm
+            onSignedIn={() => {
+              tell(accountTexts.signedIn, 'good');
+              close();
+            }}
+          />
+        );
+      }}
+    </FormScreen>
+  );
+}

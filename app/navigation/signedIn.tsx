@@ -1,0 +1,45 @@
+import type { ComponentType, ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Scroll } from '@/components/ui/Scroll';
+import { links } from '@/constants/links';
+import { accountTexts } from '@/constants/texts/account';
+import { reportTexts } from '@/constants/texts/reports';
+import { staffTexts } from '@/constants/texts/staff';
+import { useOpenLink } from '@/hooks/useNotices';
+import { useAppSelector } from '@/hooks/useStore';
+import { useCheckedUser } from '@/hooks/useUser';
+import type { User } from '@/lib/rules/account/user';
+import { isRestored } from '@/store/persistence/persisted';
+import type { RouteParams } from './routes';
+import { Screen } from './Screen';
+
+type PrivateScreen = ComponentType<RouteParams & { user: User }>;
+
+export const forStaff = (roles: User['role'][], Private: PrivateScreen): ComponentType<RouteParams> =>
+  signedIn(Private, roles);
+
+/** Only explains: it is the database that refuses. Without `roles`, any account will do. */
+export function signedIn(Private: PrivateScreen, roles?: User['role'][]): ComponentType<RouteParams> {
+  return function SignedIn(params: RouteParams): ReactElement {
+    const user = useCheckedUser(roles !== undefined);
+    const isKnown = useAppSelector((state) => isRestored(state.account));
+    const openLink = useOpenLink();
+    if (user && (!roles || roles.includes(user.role)))
+      return <Private key={`${user.id}/${user.departmentId}`} {...params} user={user} />;
+    return (
+      <Screen title={roles ? staffTexts.title : reportTexts.listTitle}>
+        <Scroll>
+          {!isKnown && <Placeholder />}
+          {user && <Notice icon="lock" title={accountTexts.staffOnly} />}
+          {isKnown && !user && (
+            <Notice icon="lock" title={accountTexts.signInNeeded}>
+              <Button label={accountTexts.signIn} onPress={() => openLink(links.signIn)} />
+            </Notice>
+          )}
+        </Scroll>
+      </Screen>
+    );
+  };
+}

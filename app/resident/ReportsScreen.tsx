@@ -1,0 +1,35 @@
+import { shallowEqual } from 'react-redux';
+import { OutboxCard } from '@/components/reports/OutboxCard';
+import { ReportRow } from '@/components/reports/ReportRow';
+import { Button } from '@/components/ui/Button';
+import { links } from '@/constants/links';
+import { reportTexts } from '@/constants/texts/reports';
+import { useList } from '@/hooks/useList';
+import { useOpenLink } from '@/hooks/useNotices';
+import { useAppSelector } from '@/hooks/useStore';
+import { myReportList } from '@/store/account/reports';
+import { selectOutboxOf } from '@/store/outbox/slice';
+import { ListScreen } from '../navigation/ListScreen';
+import { signedIn } from '../navigation/signedIn';
+
+export const ReportsScreen = signedIn(function MyReports({ user }) {
+  const openLink = useOpenLink();
+  const list = useList(myReportList(user.id));
+  const unsent = useAppSelector((state) => selectOutboxOf(state, user.id), shallowEqual);
+  return (
+    <ListScreen
+      title={reportTexts.listTitle}
+      list={list}
+      renderRow={(report) => <ReportRow report={report} link={links.report(report.id)} />}
+      empty={unsent.length === 0 && { icon: 'inbox', title: reportTexts.none, help: reportTexts.noneHelp }}
+      header={
+        <>
+          <Button icon="camera" label={reportTexts.newTitle} onPress={() => openLink(links.newReport)} />
+          {unsent.map((item) => (
+            <OutboxCard key={item.id} item={item} />
+          ))}
+        </>
+      }
+    />
+  );
+});

@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+import { formTexts } from '@/constants/texts/forms';
+import { ErrorLine } from '../ui/Field';
+import { Text } from '../ui/Text';
+
+type Props = PropsWithChildren<{
+  note?: string | false;
+  /** Whether a field's own error may be out of sight. */
+  isLong?: boolean;
+}>;
+
+/** A form's buttons, under the reason why the last press did not go through. */
+export function FormEnd({ note, isLong, children }: Props): ReactElement {
+  const { errors } = useFormState();
+  const problem = errors.root?.message ?? (isLong && Object.keys(errors).length > 0 && formTexts.checkFields);
+  return (
+    <View className="gap-2">
+      {!!problem && <ErrorLine text={problem} />}
+      {children}
+      {!!note && (
+        <Text size="caption" colour="muted" className="text-center">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}

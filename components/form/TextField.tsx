@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldError } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useFace } from '../ui/Faces';
+import { Field } from '../ui/Field';
+
+type Props = TextInputProps & { name: string; label: string; help?: string };
+
+/** No maxLength, which would cut pasted text silently. A list is edited as one entry on each line. */
+export function TextField({ name, label, help, ...input }: Props): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<Record<string, string | string[]>>({ name });
+  const isList = Array.isArray(value);
+  const error = [fieldState.error as FieldError | FieldError[]].flat().find(Boolean)?.message;
+  return (
+    <Field label={label} help={help} error={error}>
+      <TextInput
+        {...input}
+        ref={ref}
+        aria-label={label}
+        aria-invalid={!!error}
+        value={isList ? value.join('\n') : value}
+        onChangeText={(text) => onChange(isList ? text.split(/\r\n?|[\n\u2028]/) : text)}
+        onBlur={onBlur}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        style={useFace('regular')}
+        className={`rounded-tile border bg-field p-3 text-body text-ink ${error ? 'border-critical' : 'border-line'} ${input.multiline ? 'max-h-[320px] min-h-32' : 'min-h-12'}`}
+      />
+    </Field>
+  );
+}

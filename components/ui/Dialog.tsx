@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { commonTexts } from '@/constants/texts/common';
+import { Button } from './Button';
+import { Text } from './Text';
+
+type Question = { title: string; message: string; action: string; isSafe?: boolean };
+
+function Dialog({
+  title,
+  message,
+  action,
+  isSafe,
+  answer,
+}: Question & { answer: (isYes: boolean) => void }): ReactElement {
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+      <View className="flex-1 items-center justify-center bg-scrim px-4 py-16">
+        <View className="max-h-full w-full max-w-[420px] rounded-card border border-line bg-card">
+          <ScrollView contentContainerClassName="gap-3 p-5">
+            <Text heading={2} size="subtitle">
+              {title}
+            </Text>
+            <Text className="mb-2">{message}</Text>
+            <Button look={isSafe ? 'solid' : 'danger'} label={action} onPress={() => answer(true)} />
+            <Button look="outline" label={commonTexts.cancel} onPress={() => answer(false)} />
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+/** Draw the dialog anywhere; `confirm` opens it and resolves to the answer. */
+export function useDialog(): [dialog: ReactElement | null, confirm: (question: Question) => Promise<boolean>] {
+  const [dialog, setDialog] = useState<ReactElement | null>(null);
+  const confirm = (question: Question): Promise<boolean> =>
+    new Promise<boolean>((resolve) => setDialog(<Dialog {...question} answer={resolve} />)).finally(() =>
+      setDialog(null),
+    );
+  return [dialog, confirm];
+}

@@ -1,0 +1,26 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { announce } from '@/lib/device/announce';
+import { spoken } from '@/lib/rules/phrases';
+import { IconLine } from './IconLine';
+import { Text } from './Text';
+
+export function ErrorLine({ text, about }: { text: string; about?: string }): ReactElement {
+  useEffect(() => announce(spoken(about, text)), [about, text]);
+  return <IconLine icon="alert-circle" text={text} colour="critical" />;
+}
+
+type Props = PropsWithChildren<{ label: string; help?: string; error?: string }>;
+
+export const Field = ({ label, help, error, children }: Props): ReactElement => (
+  <View className="gap-1.5">
+    <Text strong>{label}</Text>
+    {!!help && (
+      <Text size="caption" colour="muted" className="-mt-1">
+        {help}
+      </Text>
+    )}
+    {children}
+    {!!error && <ErrorLine text={error} about={label} />}
+  </View>
+);

@@ -1,0 +1,45 @@
+import { limits } from '../limits';
+import { grouped } from './numbers';
+import { surveyTexts } from './surveys';
+
+export const formTexts = {
+  empty: 'Fill this in.',
+  tooShort: (shortest: number): string => `Use at least ${shortest} characters.`,
+  tooLong: (longest: number, actual: number): string =>
+    `Use at most ${grouped(longest)} characters. This has ${grouped(actual)}.`,
+  unstorable: 'This holds a broken or invisible character that cannot be stored. Type the pasted part again.',
+  checkFields: 'Check the marked fields above.',
+  save: 'Save',
+  remove: (what: string): string => `Remove ${what.toLowerCase()}`,
+  set: (what: string): string => `Set ${what.toLowerCase()}`,
+  leave: { title: 'Leave without saving?', message: 'What you have entered here will be lost.', action: 'Leave' },
+  failures: {
+    unreachable: 'Couldn’t reach the town’s server. Nothing you entered is lost: check your connection and try again.',
+    noSession: 'Couldn’t confirm that you are signed in. Check your connection and try again.',
+    server: 'The town’s server has a problem. Nothing you entered is lost: try again in a moment.',
+    refused: 'The town’s server did not accept this. Check what you entered.',
+  },
+  /** By the reason that the database, or the phone, gives. */
+  refusals: {
+    not_allowed: 'Your account is not allowed to do this.',
+    gone: 'This is no longer available.',
+    conflict:
+      'This was changed after you opened it. Your text is kept here: save again to apply it on top of that change.',
+    illegal_move: 'That change of status is no longer possible.',
+    survey_closed: surveyTexts.closed,
+    survey_locked: 'Only a draft survey can be edited.',
+    deadline_passed: 'Set a deadline in the future before publishing.',
+    no_questions: 'Add at least one question before publishing.',
+    too_few_options: 'Give every choice question at least two different options before publishing.',
+    daily_limit: `An account can file at most ${limits.reportsPerDay} reports a day. Try again tomorrow.`,
+    report_locked: 'This report is locked, because the town has already taken it up. Your changes were not saved.',
+    reply_needed: 'A rejection needs a reply.',
+    photo_refused: 'A photo is too large, or not a JPEG.',
+    photo_missing: 'A photo could no longer be read from this phone.',
+    not_stored: 'This could not be stored on your phone. Free some space and try again.',
+    outbox_full: 'Too many reports are waiting on this phone. Send or discard some first.',
+    wrong_code: 'That code is wrong or has expired. Check it, or send a new code.',
+    bad_address: 'The town’s server cannot send to that address. Check it.',
+    too_soon: 'Too many tries. Wait a minute and try again.',
+  },
+};

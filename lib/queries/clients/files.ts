@@ -1,0 +1,24 @@
+import { MINUTE } from '@/constants/durations';
+import { Failure } from '@/lib/rules/failure';
+import { asUser } from './privateClient';
+
+// Enough for the largest photo on one bar of signal.
+const UPLOAD_LIMIT = 3 * MINUTE;
+const ALREADY_THERE = '409';
+
+// Storage answers 400, with the real code in the body.
+export function storageFailure({ statusCode }: { statusCode?: string }): Failure {
+  if (statusCode === undefined) return new Failure('unreachable');
+  return ['413', '415'].includes(statusCode) ? new Failure('refused', 'photo_refused') : new Failure('server');
+}
+
+/** Safe to repeat: a key is random, so a file that is already there is this one. Bytes, since phones upload a Blob as empty. */
+export const uploadJpeg = (userId: string, bucket: string, key: string, bytes: ArrayBuffer): Promise<void> =>
+  asUser(
+    userId,
+    async (client) => {
+      const { error } = await client.storage.from(bucket).upload(key, bytes, { contentType: 'image/jpeg' });
+      if (error && error.statusCode !== ALREADY_THERE) throw storageFailure(error);
+    },
+    UPLOAD_LIMIT,
+  );

@@ -1,0 +1,55 @@
+import { createClient, type Session, type SupabaseClient } from '@supabase/supabase-js';
+import { settings } from '@/constants/settings';
+import { storage } from '@/lib/device/storage';
+
+type Auth = SupabaseClient['auth'];
+
+const SESSION_KEY = 'resident:session';
+
+// The SDK ends the session at any 4xx. A hotspot's error page, or a rate limit, must not sign anyone out.
+const sessionSafeFetch: typeof fetch = async (input, init) => {
+  const response = await fetch(input, init);
+  const isVerdict = response.status !== 429 && response.headers.get('content-type')?.includes('json');
+  if (String(input).includes('grant_type=refresh_token') && !isVerdict) throw new Error('No answer from Auth.');
+  return response;
+};
+
+// No refresh timer: the token is renewed whenever a call finds it near its end.
+const createAuth = (storageKey: string, disk: typeof storage): Auth =>
+  createClient(settings.url, settings.key, {
+    global: { fetch: sessionSafeFetch },
+    auth: {
+      storageKey,
+      storage: { getItem: disk.read, setItem: disk.write, removeItem: disk.remove },
+      autoRefreshToken: false,
+      detectSessionInUrl: false,
+    },
+  }).auth;
+
+let current: Auth | undefined;
+
+export const auth = (): Auth => (current ??= createAuth(SESSION_KEY, storage));
+
+/** `waiting`: stored, but it cannot be renewed just now. `rejectedToken` is renewed whatever the phone's clock says of it. */
+export async function currentSession(rejectedToken?: string): Promise<Session | 'waiting' | 'ended'> {
+  const client = auth();
+  const held = (await client.getSession()).data.session;
+  const session = held && held.access_token === rejectedToken ? (await client.refreshSession()).data.session : held;
+  if (session) return session;
+  // A client does not try again for a minute after a failed renewal. A new one does at once.
+  if (current === client) current = undefined;
+  void client.dispose();
+  return (await storage.read(SESSION_KEY)) ? 'waiting' : 'ended';
+}
+
+/** Done once the phone has forgotten the session. The server is told in the background, by a copy that touches no disk. */
+export async function endSession(): Promise<void> {
+  const stored = await storage.read(SESSION_KEY);
+  await storage.remove(SESSION_KEY);
+  const ignore = async (): Promise<void> => undefined;
+  const copy = createAuth(`${SESSION_KEY}:${Date.now()}`, { read: async () => stored, write: ignore, remove: ignore });
+  void copy
+    .signOut({ scope: 'local' })
+    .catch(ignore)
+    .then(() => copy.dispose());
+}

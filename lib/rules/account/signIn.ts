@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import { accountTexts } from '@/constants/texts/account';
+
+const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+// How mail programs copy an address: Ann Lee <ann@example.org>
+const WITH_A_NAME = /^[^<@]*<([^<>]*)>$/;
+
+const plain = (text: string): string => text.normalize('NFKC').replace(INVISIBLE, '').trim();
+
+export const emailSchema = v.pipe(
+  v.string(),
+  v.maxLength(400, accountTexts.badEmail),
+  v.transform((text) =>
+    plain(text)
+      .toLowerCase()
+      .replace(WITH_A_NAME, '$1')
+      .replace(/^mailto:/, '')
+      .replaceAll('’', "'"),
+  ),
+  v.rfcEmail(accountTexts.badEmail),
+  v.regex(/@.+\./, accountTexts.badEmail),
+);
+
+export const codeSchema = v.pipe(
+  v.string(),
+  v.transform((text) => plain(text).replace(/[\s.\u2010-\u2015-]/g, '')),
+  v.regex(/^\d{6,10}$/, accountTexts.badCode),
+);

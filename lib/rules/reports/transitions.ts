@@ -1,0 +1,13 @@
+import type { Report } from './report';
+
+export const reportMoves: Record<Report['status'], Report['status'][]> = {
+  submitted: ['accepted', 'rejected'],
+  accepted: ['in_progress'],
+  in_progress: ['resolved'],
+  resolved: [],
+  rejected: [],
+};
+
+export const needsReply = (status: string): boolean => status === 'rejected';
+
+export const isLocked = (report: Report): boolean => report.status !== 'submitted';

@@ -1,0 +1,36 @@
+import { newId } from '@/lib/device/ids';
+import { dropKeptPhoto, keepPhoto } from '@/lib/device/photoFiles';
+import { refuse } from '@/lib/rules/failure';
+import { fieldsOf, type ReportDraft } from '@/lib/rules/reports/draft';
+import { OUTBOX_SIZE, type OutboxItem } from '@/lib/rules/reports/outbox';
+import { isRestored } from '../persistence/persisted';
+import type { Thunk } from '../types';
+import { itemDiscarded, itemQueued } from './slice';
+
+/** Resolves only once the report and its photos are safely on the phone. */
+export const queueReport =
+  (id: string, ownerId: string, draft: ReportDraft): Thunk<Promise<void>> =>
+  async (dispatch, getState, { until, saveNow }) => {
+    const files = draft.photos.flatMap((photo) => ('uri' in photo ? { name: newId(), uri: photo.uri } : []));
+    const item: OutboxItem = {
+      id,
+      ownerId,
+      payload: fieldsOf(draft),
+      photos: files.map(({ name }) => ({ name, isUploaded: false })),
+      attempts: 0,
+      nextTryAt: 0,
+      failure: null,
+      createdAt: Date.now(),
+    };
+
+    await until((state) => isRestored(state.outbox));
+    if (getState().outbox.items.length >= OUTBOX_SIZE) refuse('outbox_full');
+    const copies = await Promise.allSettled(files.map(({ name, uri }) => keepPhoto(name, uri)));
+    if (copies.every(({ status }) => status === 'fulfilled')) {
+      dispatch(itemQueued(item));
+      if (!(await saveNow()).has('outbox')) return;
+      dispatch(itemDiscarded(item));
+    }
+    await Promise.allSettled(files.map(({ name }) => dropKeptPhoto(name)));
+    refuse('not_stored');
+  };
