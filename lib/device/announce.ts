@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
 
-export const announce = (text: string): void =>
+export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+}

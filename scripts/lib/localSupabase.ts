@@ -60,3 +60,9 @@ export const demoSettings = ({ url, key }: Pick<LocalSupabase, 'url' | 'key'>): 
   EXPO_PUBLIC_SUPABASE_KEY: key,
   EXPO_PUBLIC_TOWN_NAME: 'Riverton',
 });
+
+/** Overrides whatever project the settings name. */
+export const testEnvironment = (local: LocalSupabase): Environment => ({
+  ...demoSettings(local),
+  LOCAL_SUPABASE: JSON.stringify(local),
+});

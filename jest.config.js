@@ -1,0 +1,52 @@
+// A zone with daylight saving, and not the server's.
+process.env.TZ = 'Europe/Prague';
+
+// These resolve to ES modules under the "react-native" export condition.
+const esModules =
+  'nativewind|immer|react-redux|@reduxjs|marked|camelize-ts|snakify-ts|react-error-boundary|fast-check|pure-rand';
+
+const fakes = Object.fromEntries(
+  Object.entries({
+    '@react-native-async-storage/async-storage': 'storage',
+    '@react-native-community/datetimepicker': 'dateTimePicker',
+    '@react-native-community/netinfo': 'netInfo',
+    'expo-calendar/legacy': 'calendar',
+    'expo-(crypto|linking|location)': 'system',
+    'expo-file-system': 'fileSystem',
+    'expo-image-(picker|manipulator)': 'photos',
+    'expo-notifications': 'notifications',
+    'react-native-webview': 'system',
+  }).map(([library, fake]) => [`^${library}$`, `<rootDir>/tests/support/fakes/${fake}.js`]),
+);
+
+function project(displayName, folder, platform, own) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName,
+    roots: [`<rootDir>/tests/${folder}`],
+    transform: preset.transform,
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(.pnpm|', `(.pnpm|${esModules}|`),
+    ),
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', ...fakes },
+    ...own,
+  };
+}
+
+const phone = (platform) =>
+  project(platform, 'app', platform, {
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhone.js'],
+  });
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    project('unit', 'unit', 'ios', { setupFiles: ['<rootDir>/tests/support/setUpProperties.js'] }),
+    project('database', 'database', 'ios', { setupFilesAfterEnv: ['<rootDir>/tests/support/setUpDatabase.js'] }),
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { createClient } from '@supabase/supabase-js';
+import { addSurvey, answerReport, fileReport, respond, setStatus, uploadPhoto } from '../support/content';
+import { anonymous, call, column, local, person, photoKeysOf, sql } from '../support/town';
+
+const deleteAccount = async ({ client }) => (await client.functions.invoke('delete-account')).data;
+
+test('a new account is a resident, whatever its metadata says', async () => {
+  const { auth } = createClient(local.url, local.key, { auth: { autoRefreshToken: false } });
+  await auth.signInWithOtp({ email: 'sly@example.org', options: { data: { role: 'editor' } } });
+  expect(await sql('select email, role from users')).toEqual([{ email: 'sly@example.org', role: 'resident' }]);
+});
+
+test('two respondents delete their accounts: both responses still count, their reports and photos are gone', async () => {
+  const survey = await addSurvey({ results_public: true });
+  const [leavers, stayer] = [[await person(), await person()], await person()];
+  const kept = await fileReport(stayer, { photos: 1 });
+  for (const leaver of leavers) {
+    await respond(leaver, survey, { single: 'Trees' });
+    await setStatus('reports', await fileReport(leaver, { photos: 2 }), 'accepted');
+    await uploadPhoto(leaver.client, `${leaver.id}/${randomUUID()}/never-filed.jpg`);
+    await leaver.client.functions.invoke('register-device', { body: { id: leaver.id, topics: [] } });
+    expect(await photoKeysOf(leaver)).toHaveLength(3);
+  }
+  await setStatus('surveys', survey, 'closed');
+
+  for (const leaver of leavers) {
+    expect([await deleteAccount(leaver), await deleteAccount(leaver)]).toEqual([{ done: true }, { done: true }]);
+    expect(await photoKeysOf(leaver)).toEqual([]);
+  }
+  expect((await call(anonymous, 'survey_results', { survey: survey.id })).rows[0].responses).toBe(2);
+  expect(await column('select user_id from responses union all select user_id from devices')).toEqual([
+    null,
+    null,
+    null,
+    null,
+  ]);
+  expect(await column('select id from reports union all select id from auth.users')).toEqual([kept.id, stayer.id]);
+  expect(await photoKeysOf(stayer)).toEqual(kept.photo_keys);
+});
+
+test('a deleted dispatcher’s replies stay, without an author', async () => {
+  const dispatcher = await person('dispatcher', 'Street lighting');
+  await answerReport(dispatcher, await fileReport(await person()), 'accepted', 'On our list.');
+  await deleteAccount(dispatcher);
+  expect(await sql('select reply, author_id from report_updates where reply is not null')).toEqual([
+    { reply: 'On our list.', author_id: null },
+  ]);
+});
+
+test('an operator appoints and revokes by address, and the very next request is judged by it', async () => {
+  const clerk = await person();
+  await sql(`select private.set_role($1, 'dispatcher', 'roads')`, ` ${clerk.email.toUpperCase()}\n`);
+  expect((await clerk.call('inbox', { is_open: true })).rows).toEqual([]);
+  await sql(`select private.set_role($1, 'resident')`, clerk.email);
+  await expect(clerk.call('inbox', { is_open: true })).rejects.toMatchObject({ code: '42501' });
+
+  await expect(sql(`select private.set_role('nobody@example.org', 'editor')`)).rejects.toThrow(
+    'Nobody has signed in as nobody@example.org',
+  );
+  await expect(sql(`select private.set_role($1, 'dispatcher', 'Rods')`, clerk.email)).rejects.toThrow(
+    'Roads, Street lighting',
+  );
+});

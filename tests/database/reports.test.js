@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { limits } from '@/constants/limits';
+import { fileReport, uploadPhoto } from '../support/content';
+import { anonymous, column, person, sql } from '../support/town';
+
+const serials = (reports) =>
+  reports.map(({ number }) => Number(number.slice(-6))).sort((first, second) => first - second);
+
+const importReport = ({ id }, createdAt, number = null) =>
+  column(
+    `insert into reports (user_id, category, description, address, created_at, number) values ($1, 'road', 'A deep pothole', 'Mill Street', $2, $3) returning number`,
+    id,
+    createdAt,
+    number,
+  );
+
+test('50 reports filed at once from several accounts get 50 consecutive numbers', async () => {
+  const people = await Promise.all(Array.from({ length: 5 }, () => person()));
+  const reports = await Promise.all(Array.from({ length: 50 }, (_, index) => fileReport(people[index % 5])));
+  expect(serials(reports)).toEqual(Array.from({ length: 50 }, (_, index) => index + 1));
+});
+
+test('neither a repeated nor a refused report uses a number', async () => {
+  const [resident, id] = [await person(), randomUUID()];
+  const repeats = await Promise.all([1, 2, 3, 4].map(() => fileReport(resident, { id })));
+  await expect(fileReport(resident, { description: 'short' })).rejects.toMatchObject({ code: '23514' });
+  expect(serials([...repeats, await fileReport(resident)])).toEqual([1, 1, 1, 1, 2]);
+  expect(await sql('select from report_updates')).toHaveLength(2);
+});
+
+test('numbers restart at the town’s own new year, and go on from imported ones', async () => {
+  const resident = await person();
+  await sql(`update private.town set time_zone = 'Europe/Prague'`);
+  const numbers = [
+    ...(await importReport(resident, '2025-06-01T10:00Z', 'R-2025-000122')),
+    ...(await importReport(resident, '2025-12-31T22:59Z')),
+    ...(await importReport(resident, '2025-12-31T23:01Z')),
+  ];
+  await sql(`update private.town set time_zone = 'UTC'`);
+  expect(numbers).toEqual(['R-2025-000122', 'R-2025-000123', 'R-2026-000001']);
+  await expect(sql(`update private.town set time_zone = 'Europe/Praha'`)).rejects.toThrow('not recognized');
+});
+
+test('each category reaches its department, and an edit routes the report again', async () => {
+  const resident = await person();
+  const { id } = await fileReport(resident);
+  const departments = [];
+  for (const category of ['road', 'lighting', 'waste', 'greenery', 'other']) {
+    departments.push((await resident.call('edit_report', { item_id: id, fields: { category } })).rows[0].department);
+    expect((await fileReport(resident, { category })).department).toBe(departments.at(-1));
+  }
+  expect(departments).toEqual(['Roads', 'Street lighting', 'Waste and greenery', 'Waste and greenery', 'Town office']);
+});
+
+test.each([
+  [`update departments set categories = '{road,lighting}' where name = 'Roads'`, 'one department only'],
+  [`update departments set is_default = true where name = 'Roads'`, 'Exactly one'],
+  ['delete from departments where is_default', 'Exactly one'],
+])('routing cannot be made ambiguous: %s', async (statement, message) => {
+  await expect(sql(statement)).rejects.toThrow(message);
+});
+
+test('the day’s allowance is not renewed by deleting, and does not stop a retry', async () => {
+  const resident = await person();
+  const filed = await Promise.all(Array.from({ length: limits.reportsPerDay }, () => fileReport(resident)));
+  await resident.call('delete_report', { item_id: filed[0].id });
+  await expect(fileReport(resident)).rejects.toMatchObject({ hint: 'daily_limit' });
+  expect(await fileReport(resident, { id: filed[1].id })).toEqual(filed[1]);
+  await sql('update private.report_allowances set day = day - 1');
+  expect(serials([await fileReport(resident)])).toEqual([21]);
+});
+
+test('a report can name at most three photos, all its own', async () => {
+  const [resident, id] = [await person(), randomUUID()];
+  const theirs = (await fileReport(await person(), { photos: 1 })).photo_keys;
+  for (const fields of [
+    { photos: 4 },
+    { photo_keys: theirs },
+    { id, photo_keys: [`${resident.id}/${id}/../../${theirs[0]}`] },
+  ]) {
+    await expect(fileReport(resident, fields)).rejects.toMatchObject({ code: '23514' });
+  }
+});
+
+test('the photo bucket takes only JPEGs within the size limit', async () => {
+  const resident = await person();
+  const upload = async (...file) =>
+    (await uploadPhoto(resident.client, `${resident.id}/${randomUUID()}/a.jpg`, ...file)).error?.statusCode;
+  expect(await upload(Buffer.alloc(limits.photoBytes))).toBeUndefined();
+  expect(await upload('<script>', 'text/html')).toBe('415');
+  expect(await upload(Buffer.alloc(limits.photoBytes + 1))).toBe('413');
+  // The Docker-free build fails the request after an oversized upload.
+  await anonymous.rpc('dashboard');
+});

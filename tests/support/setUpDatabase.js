@@ -1,0 +1,5 @@
+import './setUpProperties';
+import { closeTown, emptyTown } from './town';
+
+beforeEach(emptyTown);
+afterAll(closeTown);

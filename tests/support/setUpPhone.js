@@ -1,0 +1,60 @@
+import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
+import { closeApp } from './app';
+import { network } from './network';
+import { listen, phone, resetPhone } from './phone';
+import { closeTown, emptyTown } from './town';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+expect.extend(require('@testing-library/react-native/matchers'));
+Object.assign(globalThis, globalThis.nodeWeb, { fetch: network.fetch });
+
+// Replies from a real server arrive when they will, so React schedules its work as it does on a phone.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+// Metro compiles Tailwind for the app; do the same here so className becomes real styles.
+beforeAll(async () => {
+  process.env.NATIVEWIND_OS = Platform.OS;
+  const tailwind = require('tailwindcss')(require('@/tailwind.config').default);
+  const { css } = await require('postcss')([tailwind]).process('@tailwind base;@tailwind utilities;', {
+    from: undefined,
+  });
+  const { cssToReactNativeRuntime } = require('react-native-css-interop/dist/css-to-rn');
+  const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
+  // NativeWind touches a deprecated component here, which the app does not use.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  require('react-native-css-interop/dist/runtime/components');
+  require('react-native-css-interop/dist/runtime/native/styles').injectData(
+    cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 }),
+  );
+});
+
+let complaints;
+
+beforeEach(async () => {
+  await emptyTown();
+  resetPhone();
+  network.reset();
+  jest.useFakeTimers({
+    advanceTimers: 5,
+    doNotFake: ['nextTick', 'setImmediate', 'clearImmediate', 'queueMicrotask', 'performance'],
+  });
+  AppState.currentState = 'active';
+  AppState.addEventListener = (_event, listener) => listen('appState', listener);
+  Linking.getInitialURL = async () => phone.launchLink;
+  Linking.addEventListener = (_event, listener) => listen('link', listener);
+  AccessibilityInfo.announceForAccessibilityWithOptions = (text) => phone.spoken.push(text);
+  AccessibilityInfo.isReduceMotionEnabled = async () => true;
+  complaints = [];
+  for (const level of ['error', 'warn'])
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
+});
+
+afterEach(async () => {
+  await closeApp();
+  jest.useRealTimers();
+  if (complaints.length > 0) throw new Error(`The console is not clean:\n${[...new Set(complaints)].join('\n')}`);
+});
+
+afterAll(closeTown);

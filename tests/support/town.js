@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { createClient } from '@supabase/supabase-js';
+import { Pool } from 'pg';
+
+if (!process.env.LOCAL_SUPABASE) throw new Error('Run the tests with "npm test" or "npm run test:browser".');
+
+export const local = JSON.parse(process.env.LOCAL_SUPABASE);
+
+// Past the faults that a test puts in the app's way.
+const directFetch = (url, init) => (globalThis.nodeWeb ?? globalThis).fetch(String(url), init);
+
+const clientWith = (key, options) => createClient(local.url, key, { global: { fetch: directFetch }, ...options });
+const authWith = (key) => clientWith(key, { auth: { persistSession: false, autoRefreshToken: false } }).auth;
+
+export const anonymous = clientWith(local.key, { accessToken: async () => null });
+export const service = clientWith(local.secretKey, { accessToken: async () => null });
+
+let pool;
+export const sql = async (text, ...values) =>
+  (await (pool ??= new Pool({ connectionString: local.databaseUrl, idleTimeoutMillis: 0 })).query(text, values)).rows;
+export const column = async (text, ...values) => (await sql(text, ...values)).map((row) => Object.values(row)[0]);
+export const emptyTown = () => sql(readFileSync('scripts/sql/empty-town.sql', 'utf8'));
+
+export async function closeTown() {
+  await pool?.end();
+  pool = undefined;
+}
+
+export async function person(role = 'resident', department = null) {
+  const credentials = { email: `${role}-${randomUUID()}@example.org`, password: randomUUID() };
+  await authWith(local.secretKey).admin.createUser({ ...credentials, email_confirm: true });
+  const { session } = (await authWith(local.key).signInWithPassword(credentials)).data;
+  await sql('select private.set_role($1, $2, $3)', credentials.email, role, department);
+  const client = clientWith(local.key, { accessToken: async () => session.access_token });
+  return {
+    id: session.user.id,
+    email: credentials.email,
+    client,
+    call: (name, parameters) => call(client, name, parameters),
+  };
+}
+
+export const call = async (client, name, parameters) => (await client.rpc(name, parameters).throwOnError()).data;
+
+export async function codeSentTo(email) {
+  const mail = local.mailbox.startsWith('http')
+    ? (await (await directFetch(`${local.mailbox}/api/v1/search?query=${encodeURIComponent(`to:${email}`)}`)).json())
+        .messages[0].Snippet
+    : readFileSync(local.mailbox, 'utf8').split(`To: ${email}`).at(-1);
+  return /\b\d{6}\b/.exec(mail)[0];
+}
+
+export const photoKeysOf = ({ id }) => call(service, 'photo_keys_of', { account: id });
+
+export const storedPhoto = async (key) =>
+  Buffer.from(await (await service.storage.from('report-photos').download(key)).data.arrayBuffer());
