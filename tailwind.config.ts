@@ -11,6 +11,14 @@ export default {
   content: ['./{app,components}/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type file is empty
   presets: [require('nativewind/preset')],
+  // These would need Reanimated, which is left out of the bundles.
+  corePlugins: {
+    animation: false,
+    transitionProperty: false,
+    transitionDuration: false,
+    transitionDelay: false,
+    transitionTimingFunction: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

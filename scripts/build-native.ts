@@ -1,7 +1,5 @@
-import { buildNative } from './lib/builds';
+import { ANDROID_BUDGET, buildNative } from './lib/builds';
 import { main } from './lib/commands';
-
-const ANDROID_BUDGET = 5_000_000;
 
 main(async () => {
   const sizes = await buildNative('dist-native');

@@ -4,8 +4,12 @@ import { network } from './network';
 import { listen, phone, resetPhone } from './phone';
 import { closeTown, emptyTown } from './town';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// As in the bundles, which leave both out.
+function mockLeftOut() {
+  throw new Error('Not in the bundle.');
+}
+jest.mock('react-native-worklets', () => mockLeftOut());
+jest.mock('react-native-reanimated', () => mockLeftOut());
 
 expect.extend(require('@testing-library/react-native/matchers'));
 Object.assign(globalThis, globalThis.nodeWeb, { fetch: network.fetch });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createClient } from '@supabase/supabase-js';
 import { Pool } from 'pg';
+import { lastCodeSentTo } from '../../scripts/lib/mailbox';
 
 if (!process.env.LOCAL_SUPABASE) throw new Error('Run the tests with "npm test" or "npm run test:browser".');
 
@@ -43,13 +44,7 @@ export async function person(role = 'resident', department = null) {
 
 export const call = async (client, name, parameters) => (await client.rpc(name, parameters).throwOnError()).data;
 
-export async function codeSentTo(email) {
-  const mail = local.mailbox.startsWith('http')
-    ? (await (await directFetch(`${local.mailbox}/api/v1/search?query=${encodeURIComponent(`to:${email}`)}`)).json())
-        .messages[0].Snippet
-    : readFileSync(local.mailbox, 'utf8').split(`To: ${email}`).at(-1);
-  return /\b\d{6}\b/.exec(mail)[0];
-}
+export const codeSentTo = (email) => lastCodeSentTo(local, email, directFetch);
 
 export const photoKeysOf = ({ id }) => call(service, 'photo_keys_of', { account: id });
 
