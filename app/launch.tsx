@@ -9,7 +9,7 @@ import type { Stop } from '@/store/types';
 import { stopAll } from '@/store/watch';
 import { NotSetUp, Root } from './Root';
 
-/** Reading the saved dashboard, and asking for a fresh one, both start before React does. */
+/** The store starts before React does, so neither the saved dashboard nor the first request waits for it. */
 export function launch(): { App: ComponentType; stop: Stop } {
   const problem = settingsProblem(settings, __DEV__);
   if (problem) return { App: () => <NotSetUp help={settingsTexts.problems[problem]} />, stop: stopAll() };

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { AlertsBlock } from '@/components/dashboard/AlertsBlock';
 import { CountTiles } from '@/components/dashboard/CountTiles';
@@ -13,6 +13,7 @@ import { Scroll } from '@/components/ui/Scroll';
 import { Tile } from '@/components/ui/Tile';
 import { settings } from '@/constants/settings';
 import { dashboardTexts } from '@/constants/texts/dashboard';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useClock } from '@/hooks/useClock';
 import { useIsLargeText } from '@/hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -31,11 +32,7 @@ export function DashboardScreen(): ReactElement {
   const refresh = (): Promise<boolean> => dispatch(load(dashboardRead));
 
   // The alerts get a frame to themselves. The blocks below them, and the rest of the app, follow it.
-  useEffect(() => {
-    if (!hasAnswer) return;
-    const frame = requestAnimationFrame(() => setTimeout(() => dispatch(firstScreenShown())));
-    return () => cancelAnimationFrame(frame);
-  }, [dispatch, hasAnswer]);
+  useAfterFrame(() => dispatch(firstScreenShown()), hasAnswer);
 
   return (
     <Page

@@ -17,7 +17,7 @@ function Dialog({
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim px-4 py-16">
         <View className="max-h-full w-full max-w-[420px] rounded-card border border-line bg-card">
-          <ScrollView contentContainerClassName="gap-3 p-5">
+          <ScrollView contentContainerStyle={{ gap: 12, padding: 20 }}>
             <Text heading={2} size="subtitle">
               {title}
             </Text>

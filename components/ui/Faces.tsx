@@ -1,17 +1,19 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, use, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
-import type { Face } from '@/lib/device/fontFiles';
-import { facesAtLaunch, loadFaces } from '@/lib/device/fonts';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
+import type { FaceStyles } from '@/lib/device/fontFiles';
+import { loadFaces } from '@/lib/device/fonts';
 
-const FacesContext = createContext(facesAtLaunch);
+// Icons have no stand-in.
+const systemFaces: FaceStyles = { strong: { fontWeight: '600' } };
+
+const FacesContext = createContext(systemFaces);
 
 /** Nothing waits for the fonts: text is set in the system's until they are there. */
 export function Faces({ children }: PropsWithChildren): ReactElement {
-  const [faces, setFaces] = useState(facesAtLaunch);
-  useEffect(() => {
-    loadFaces().then(setFaces, console.warn);
-  }, []);
+  const [faces, setFaces] = useState(systemFaces);
+  useAfterFrame(() => loadFaces().then(setFaces, console.warn));
   return <FacesContext value={faces}>{children}</FacesContext>;
 }
 
-export const useFace = (face: Face): TextStyle | undefined => use(FacesContext)[face];
+export const useFace = (face: keyof FaceStyles): TextStyle | undefined => use(FacesContext)[face];

@@ -1,6 +1,7 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useAppSelector } from '@/hooks/useStore';
+import { RemoteImage } from '@/lib/device/RemoteImage';
 import { Icon, type IconName } from './Icon';
 import { washes, type Tone } from './tones';
 
@@ -24,19 +25,19 @@ type Props = {
 
 /** The placeholder lies underneath, so a slow, missing or broken picture moves nothing and holds nothing up. */
 export function Picture({ url, shape, icon, tone, label, isPrivate }: Props): ReactElement {
-  const [brokenUrl, setBrokenUrl] = useState<string>();
+  // One that failed is tried again when the connection is back.
+  const attempt = useAppSelector((state) => `${state.activity.wakeUps} ${url}`);
+  const [failedAttempt, setFailedAttempt] = useState<string>();
   const meaning = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
     <View {...meaning} className={`items-center justify-center overflow-hidden ${shapes[shape]} ${washes[tone]}`}>
       <Icon name={icon} colour={tone} />
-      {!!url && url !== brokenUrl && (
-        <Image
-          source={{ uri: url }}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-          contentFit={shape === 'whole' ? 'contain' : 'cover'}
-          cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
-          onError={() => setBrokenUrl(url)}
+      {!!url && attempt !== failedAttempt && (
+        <RemoteImage
+          url={url}
+          fit={shape === 'whole' ? 'contain' : 'cover'}
+          isPrivate={isPrivate}
+          onError={() => setFailedAttempt(attempt)}
         />
       )}
     </View>

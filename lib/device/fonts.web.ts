@@ -1,18 +1,18 @@
-import { StyleSheet, type TextStyle } from 'react-native';
-import { fontFiles, type Face } from './fontFiles';
+import { StyleSheet } from 'react-native';
+import { fontFiles, type FaceStyles } from './fontFiles';
 
-const fontFamily = 'Inter, Helvetica, Arial, sans-serif';
-
-// A browser swaps a font in by itself, so the styles never change.
-export const facesAtLaunch: Partial<Record<Face, TextStyle>> = StyleSheet.create({
-  regular: { fontFamily },
-  strong: { fontFamily, fontWeight: '600' },
-  icons: { fontFamily: 'feather' },
-});
-
-export async function loadFaces(): Promise<Partial<Record<Face, TextStyle>>> {
-  document.fonts.add(new FontFace('Inter', `url("${fontFiles.regular}")`, { weight: '400', display: 'swap' }));
-  document.fonts.add(new FontFace('Inter', `url("${fontFiles.strong}")`, { weight: '600', display: 'swap' }));
-  document.fonts.add(new FontFace('feather', `url("${fontFiles.icons}")`, { display: 'block' }));
-  return facesAtLaunch;
+// As one family with two weights, so an article's frame and the browser's own inputs can use it too.
+export async function loadFaces(): Promise<FaceStyles> {
+  const faces = [
+    new FontFace('Inter', `url("${fontFiles.regular}")`, { weight: '400' }),
+    new FontFace('Inter', `url("${fontFiles.strong}")`, { weight: '600' }),
+    new FontFace('feather', `url("${fontFiles.icons}")`),
+  ];
+  for (const face of faces) document.fonts.add(face);
+  await Promise.all(faces.map((face) => face.load()));
+  return StyleSheet.create({
+    regular: { fontFamily: 'Inter' },
+    strong: { fontFamily: 'Inter', fontWeight: '600' },
+    icons: { fontFamily: 'feather' },
+  });
 }

@@ -102,7 +102,8 @@ function selectKnownHash(state: RootState): string | null {
 
 export const dashboardRead: Read<Reply> = {
   key: 'dashboard',
-  isReady: selectIsDashboardRestored,
+  // With nothing saved, the request leaves before React starts. Saved alerts are drawn before the SDK is loaded.
+  isReady: (state) => selectIsDashboardRestored(state) && (state.activity.isFirstScreenUp || !state.alerts.summary),
   fetch: async (state) => {
     const knownHash = selectKnownHash(state);
     const reply = await fetchDashboard(knownHash);

@@ -26,9 +26,7 @@ beforeAll(async () => {
   });
   const { cssToReactNativeRuntime } = require('react-native-css-interop/dist/css-to-rn');
   const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
-  // NativeWind touches a deprecated component here, which the app does not use.
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  require('react-native-css-interop/dist/runtime/components');
+
   require('react-native-css-interop/dist/runtime/native/styles').injectData(
     cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 }),
   );

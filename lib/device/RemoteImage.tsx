@@ -1,0 +1,16 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+export type RemoteImageProps = { url: string; fit: 'cover' | 'contain'; isPrivate?: boolean; onError: () => void };
+
+/** Fills its parent. A public picture is kept on disk, so it shows offline. */
+export const RemoteImage = ({ url, fit, isPrivate, onError }: RemoteImageProps): ReactElement => (
+  <Image
+    source={{ uri: url }}
+    style={StyleSheet.absoluteFill}
+    contentFit={fit}
+    cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+    onError={onError}
+  />
+);
