@@ -3,15 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { enableClassNames } from '@/components/ui/classNames';
 import { Faces } from '@/components/ui/Faces';
 import { Notice } from '@/components/ui/Notice';
 import { settingsTexts } from '@/constants/texts/settings';
 import type { AppStore } from '@/store/types';
-import { LaterServices } from './navigation/later';
-import { Navigation } from './navigation/Navigation';
-
-enableClassNames();
+import { Stages } from './Stages';
 
 // Without starting values the provider draws nothing until it has measured, and a browser has none.
 const unmeasured = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
@@ -21,8 +17,7 @@ export const Root = ({ store }: { store: AppStore }): ReactElement => (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? unmeasured}>
       <Faces>
         <StatusBar style="auto" />
-        <Navigation />
-        <LaterServices />
+        <Stages />
       </Faces>
     </SafeAreaProvider>
   </Provider>

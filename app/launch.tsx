@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 import { settings } from '@/constants/settings';
 import { settingsTexts } from '@/constants/texts/settings';
+import { wasOpenedByLink } from '@/lib/device/links';
 import { settingsProblem } from '@/lib/rules/settings';
+import { firstScreenShown } from '@/store/activity';
 import { createStore } from '@/store/createStore';
 import { keepFresh } from '@/store/listeners/keepFresh';
 import { keepTime } from '@/store/listeners/keepTime';
@@ -15,5 +17,6 @@ export function launch(): { App: ComponentType; stop: Stop } {
   if (problem) return { App: () => <NotSetUp help={settingsTexts.problems[problem]} />, stop: stopAll() };
 
   const store = createStore();
+  if (wasOpenedByLink()) store.dispatch(firstScreenShown());
   return { App: () => <Root store={store} />, stop: stopAll(keepFresh(store), keepTime(store)) };
 }

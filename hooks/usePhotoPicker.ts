@@ -1,6 +1,6 @@
 import { photoTexts } from '@/constants/texts/photos';
 import { pickPhotos, preparePhoto, type PhotoSource } from '@/lib/device/photos';
-import { useTell } from './useNotices';
+import { useTell } from './useTell';
 
 /** Resolves to files that are ready to upload. If there are none for a reason, it says so. */
 export function usePhotoPicker(): (source: PhotoSource, room: number) => Promise<string[]> {

@@ -10,6 +10,8 @@ const initialState = {
   isOffline: false,
   /** Counts the moments at which whatever is on screen should look again. */
   wakeUps: 0,
+  /** Lower layers never navigate: they leave a link here for app/ to take. */
+  pendingLink: null as string | null,
 };
 
 export type ActivityState = typeof initialState;
@@ -27,6 +29,14 @@ export const activitySlice = createSlice({
     connectionReported(state, { payload: isConnected }: PayloadAction<boolean>) {
       state.isOffline = state.isReportedOffline = !isConnected;
     },
+    linkRequested(state, { payload }: PayloadAction<string>) {
+      state.pendingLink = payload;
+      // She has seen enough to tap, so the rest of the app must not wait for the dashboard.
+      state.isFirstScreenUp = true;
+    },
+    linkTaken(state) {
+      state.pendingLink = null;
+    },
     wokeUp(state) {
       state.wakeUps += 1;
     },
@@ -41,4 +51,5 @@ export const activitySlice = createSlice({
       }),
 });
 
-export const { firstScreenShown, foregroundChanged, connectionReported, wokeUp } = activitySlice.actions;
+export const { firstScreenShown, foregroundChanged, connectionReported, linkRequested, linkTaken, wokeUp } =
+  activitySlice.actions;

@@ -22,7 +22,6 @@ export const clockSlice = createSlice({
 export const clockFormat: SavedFormat<ClockState> = {
   version: 1,
   kind: 'cache',
-  isNeededAtLaunch: true,
   schema: v.object({ offset: v.number() }),
   pick: ({ offset }) => ({ offset }),
 };

@@ -1,35 +1,31 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { launchSlices } from './launchSlices';
 import { ReplyOrder } from './reads/ReplyOrder';
-import { createRootReducer } from './rootReducer';
-import type { AppStore, Services } from './types';
+import type { AppStore, RootState, Services } from './types';
 
 export function createStore(): AppStore {
   const failedWrites = new Set<string>();
+  const slices = launchSlices(failedWrites);
 
   const services: Services = {
     flights: new Map(),
     replyOrder: new ReplyOrder(),
-    until: async (condition) => {
-      // redux-persist asks from inside a reducer, where the store may not be touched.
-      await Promise.resolve();
-      if (condition(store.getState())) return;
-      await new Promise<void>((resolve) => {
-        const stop = store.subscribe(() => {
+    saveNow: () => persistor.flush().then(() => failedWrites),
+    until: (condition) =>
+      new Promise((resolve) => {
+        const stop = store.subscribe(check);
+        function check(): void {
           if (!condition(store.getState())) return;
           stop();
           resolve();
-        });
-      });
-    },
-    saveNow: () => persistor.flush().then(() => failedWrites),
+        }
+        check();
+      }),
   };
 
   const store = configureStore({
-    reducer: createRootReducer({
-      failedWrites,
-      afterFirstScreen: () => services.until((state) => state.activity.isFirstScreenUp),
-    }),
+    reducer: combineReducers(slices) as unknown as Reducer<RootState>,
     // The development checks walk the whole state on every action, which long lists make slow.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
@@ -37,5 +33,12 @@ export function createStore(): AppStore {
   });
   const persistor = persistStore(store);
 
-  return { ...store, saveNow: services.saveNow };
+  return {
+    ...store,
+    saveNow: services.saveNow,
+    addSlices(more) {
+      store.replaceReducer(combineReducers(Object.assign(slices, { ...more(failedWrites), ...slices })));
+      persistor.persist();
+    },
+  };
 }

@@ -1,6 +1,6 @@
-import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { ReducersMapObject, Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { ReplyOrder } from './reads/ReplyOrder';
-import type { RootState } from './rootReducer';
+import type { LaterState, RootState } from './state';
 
 export type { RootState };
 
@@ -16,5 +16,10 @@ export type Services = {
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch; saveNow: Services['saveNow'] };
+export type AppStore = Store<RootState> & {
+  dispatch: AppDispatch;
+  saveNow: Services['saveNow'];
+  /** Safe to repeat: a slice that is already there stays as it is. */
+  addSlices: (slices: (failedWrites: Set<string>) => ReducersMapObject<LaterState>) => void;
+};
 export type Stop = () => void;

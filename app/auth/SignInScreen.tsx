@@ -3,7 +3,7 @@ import { AccountDetail } from '@/components/account/AccountDetail';
 import { SignInForm } from '@/components/account/SignInForm';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { accountTexts } from '@/constants/texts/account';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { useAppSelector } from '@/hooks/useStore';
 import { isRestored } from '@/store/persistence/persisted';
 import { FormScreen } from '../navigation/FormScreen';

@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { topicLook } from '@/components/topicLook';
@@ -13,7 +12,7 @@ import { TAB_BAR_HEIGHT, useTabBarLift } from '@/hooks/useLayout';
 import { useAppSelector } from '@/hooks/useStore';
 import { spoken } from '@/lib/rules/phrases';
 import { selectCount } from '@/store/content/dashboard';
-import { stackName, tabs, type Tab } from './routes';
+import { tabs, type Tab } from './routes';
 
 const icons: Record<Tab, IconName> = {
   dashboard: 'home',
@@ -57,15 +56,9 @@ function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean
   );
 }
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+export function TabBar({ selected, onPress }: { selected?: Tab; onPress: (tab: Tab) => void }): ReactElement | null {
   const bottom = useTabBarLift();
   if (useIsKeyboardOpen()) return null;
-
-  function open(tab: Tab, index: number): void {
-    // The event lets the open tab's stack return to its first screen.
-    navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(stackName(tab));
-  }
 
   return (
     <View role="navigation" className="absolute w-full max-w-page self-center px-3" style={{ bottom }}>
@@ -74,8 +67,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
         className="flex-row rounded-bar border border-line bg-card p-1.5"
         style={{ height: TAB_BAR_HEIGHT, boxShadow: '0 6px 16px rgba(0, 0, 0, 0.12)' }}
       >
-        {tabs.map((tab, index) => (
-          <TabButton key={tab} tab={tab} isSelected={index === state.index} onPress={() => open(tab, index)} />
+        {tabs.map((tab) => (
+          <TabButton key={tab} tab={tab} isSelected={tab === selected} onPress={() => onPress(tab)} />
         ))}
       </View>
     </View>

@@ -17,8 +17,6 @@ type Route = { name: string; params?: object; path?: string };
 const config = { screens: Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path.slice(1)])) };
 
 export function routeOf(link: string): Route {
-  // Spares the usual launch from compiling every route's pattern.
-  if (link === routes.dashboard.path) return { name: 'dashboard', path: link };
   try {
     return getStateFromPath(link, config)?.routes[0] ?? { name: 'dashboard' };
   } catch {

@@ -36,7 +36,6 @@ export const routes = {
 
 export type Tab = (typeof tabs)[number];
 export type RouteName = keyof typeof routes;
-export type LaterRouteName = Exclude<RouteName, 'dashboard'>;
 export type RouteParams = { id: string; topic: Topic };
 
 export const isTab = (name: string): name is Tab => tabs.includes(name as Tab);

@@ -7,7 +7,7 @@ import { links } from '@/constants/links';
 import { accountTexts } from '@/constants/texts/account';
 import { reportTexts } from '@/constants/texts/reports';
 import { staffTexts } from '@/constants/texts/staff';
-import { useOpenLink } from '@/hooks/useNotices';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppSelector } from '@/hooks/useStore';
 import { useCheckedUser } from '@/hooks/useUser';
 import type { User } from '@/lib/rules/account/user';

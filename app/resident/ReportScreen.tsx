@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { DangerButton } from '@/components/ui/DangerButton';
 import { links } from '@/constants/links';
 import { reportTexts } from '@/constants/texts/reports';
-import { useOpenLink } from '@/hooks/useNotices';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppDispatch } from '@/hooks/useStore';
 import { isLocked } from '@/lib/rules/reports/transitions';
 import { deleteReport, myReportSource } from '@/store/account/reports';

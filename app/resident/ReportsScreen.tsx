@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { links } from '@/constants/links';
 import { reportTexts } from '@/constants/texts/reports';
 import { useList } from '@/hooks/useList';
-import { useOpenLink } from '@/hooks/useNotices';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppSelector } from '@/hooks/useStore';
 import { myReportList } from '@/store/account/reports';
 import { selectOutboxOf } from '@/store/outbox/slice';

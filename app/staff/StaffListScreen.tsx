@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { links } from '@/constants/links';
 import { staffTexts } from '@/constants/texts/staff';
 import { useList } from '@/hooks/useList';
-import { useOpenLink } from '@/hooks/useNotices';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { staffList } from '@/store/staff/editor';
 import { ListScreen } from '../navigation/ListScreen';
 import { forStaff } from '../navigation/signedIn';

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { accountTexts } from '@/constants/texts/account';
 import { commonTexts } from '@/constants/texts/common';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { useAppDispatch } from '@/hooks/useStore';
 import { sendCode } from '@/lib/queries/account';
 import { codeSchema, emailSchema } from '@/lib/rules/account/signIn';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { accountTexts } from '@/constants/texts/account';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { signOut } from '@/store/account/actions';
 import { selectUserId } from '@/store/account/slice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { alertTexts } from '@/constants/texts/alerts';
 import { useClock } from '@/hooks/useClock';
-import { useClearMark } from '@/hooks/useMarks';
+import { useClearMark } from '@/hooks/useClearMark';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
 import { alertRevision, type Alert } from '@/lib/rules/alerts/alert';
 import { alertTiming } from '@/lib/rules/alerts/labels';

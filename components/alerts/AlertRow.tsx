@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { links } from '@/constants/links';
 import { useClock } from '@/hooks/useClock';
-import { useMark } from '@/hooks/useMarks';
+import { useMark } from '@/hooks/useMark';
 import { alertRevision, type Alert } from '@/lib/rules/alerts/alert';
 import { alertTiming, spokenAlert } from '@/lib/rules/alerts/labels';
 import { dotted } from '@/lib/rules/phrases';

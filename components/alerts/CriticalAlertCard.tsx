@@ -4,7 +4,7 @@ import { links } from '@/constants/links';
 import { alertTexts } from '@/constants/texts/alerts';
 import { useClock } from '@/hooks/useClock';
 import { useIsLargeText } from '@/hooks/useLayout';
-import { useMark } from '@/hooks/useMarks';
+import { useMark } from '@/hooks/useMark';
 import { alertRevision, type Alert } from '@/lib/rules/alerts/alert';
 import { alertTiming, latestNote, spokenAlert } from '@/lib/rules/alerts/labels';
 import { capitalised, spoken } from '@/lib/rules/phrases';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { eventTexts } from '@/constants/texts/events';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { addToCalendar } from '@/lib/device/calendar';
 import { pictureUrl } from '@/lib/queries/pictures';
 import type { TownEvent } from '@/lib/rules/events/event';

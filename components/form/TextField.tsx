@@ -1,11 +1,8 @@
-import { cssInterop } from 'nativewind';
 import type { ReactElement } from 'react';
 import { useController, type FieldError } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useFace } from '../ui/Faces';
 import { Field } from '../ui/Field';
-
-cssInterop(TextInput, { className: 'style' });
 
 type Props = TextInputProps & { name: string; label: string; help?: string };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { newsTexts } from '@/constants/texts/news';
-import { useClearMark } from '@/hooks/useMarks';
+import { useClearMark } from '@/hooks/useClearMark';
 import { useRead, type Loadable } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
 import { pictureUrl } from '@/lib/queries/pictures';

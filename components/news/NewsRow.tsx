@@ -3,7 +3,7 @@ import { links } from '@/constants/links';
 import { commonTexts } from '@/constants/texts/common';
 import { newsTexts } from '@/constants/texts/news';
 import { useClock } from '@/hooks/useClock';
-import { useMark } from '@/hooks/useMarks';
+import { useMark } from '@/hooks/useMark';
 import { pictureUrl } from '@/lib/queries/pictures';
 import { newsRevision, type NewsItem } from '@/lib/rules/news/newsItem';
 import { capitalised, dotted, spoken } from '@/lib/rules/phrases';

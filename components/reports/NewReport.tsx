@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { links } from '@/constants/links';
 import { reportTexts } from '@/constants/texts/reports';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useOpenLink } from '@/hooks/useNotices';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUnsavedWork } from '@/hooks/useUnsavedWork';
 import { useUser } from '@/hooks/useUser';

@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { reportTexts } from '@/constants/texts/reports';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUnsavedWork } from '@/hooks/useUnsavedWork';
 import { draftOf, reportDraftSchema, type ReportDraft } from '@/lib/rules/reports/draft';

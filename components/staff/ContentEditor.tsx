@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
 import { useContentForm } from '@/hooks/useContentForm';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUnsavedWork } from '@/hooks/useUnsavedWork';
 import type { Alert } from '@/lib/rules/alerts/alert';

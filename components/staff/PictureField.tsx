@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
 import { useFieldWork } from '@/hooks/useCheckedForm';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useUser } from '@/hooks/useUser';
 import { newId } from '@/lib/device/ids';

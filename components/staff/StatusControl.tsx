@@ -5,7 +5,7 @@ import { limits } from '@/constants/limits';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { useUnsavedWork } from '@/hooks/useUnsavedWork';
 import { typedText } from '@/lib/rules/typedText';
 import { ChipsField } from '../form/ChoiceFields';

@@ -4,7 +4,7 @@ import { links } from '@/constants/links';
 import { surveyTexts } from '@/constants/texts/surveys';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useClock } from '@/hooks/useClock';
-import { useOpenLink } from '@/hooks/useNotices';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useRead } from '@/hooks/useRead';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUnsavedWork } from '@/hooks/useUnsavedWork';

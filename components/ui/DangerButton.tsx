@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { failureText } from '@/lib/rules/failureText';
 import { Button } from './Button';
 import { useDialog } from './Dialog';

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { useBottomSpace } from '@/hooks/useLayout';
-import { useTell } from '@/hooks/useNotices';
+import { useTell } from '@/hooks/useTell';
 import { usePalette } from '@/hooks/usePalette';
 import type { Loadable } from '@/hooks/useRead';
 import { DocumentView } from '@/lib/device/DocumentView';

@@ -6,7 +6,8 @@ import { commonTexts } from '@/constants/texts/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { announce } from '@/lib/device/announce';
 import { spoken } from '@/lib/rules/phrases';
-import { linkRequested, toastClosed } from '@/store/notices';
+import { linkRequested } from '@/store/activity';
+import { toastClosed } from '@/store/toasts';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,7 +18,7 @@ const icons = { good: 'check-circle', warning: 'alert-circle', critical: 'alert-
 
 export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const toast = useAppSelector((state) => state.notices.toasts[0]);
+  const toast = useAppSelector((state) => state.toasts[0]);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {

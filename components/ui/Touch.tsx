@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
-import { useOpenLink } from '@/hooks/useNotices';
+import { useOpenLink } from '@/hooks/useOpenLink';
 
 /** Either leads to one of the app's links, or does something. */
 export type Action = { link: string; onPress?: never } | { link?: never; onPress: () => unknown };

@@ -5,3 +5,5 @@ export async function openOutside(url: string): Promise<boolean> {
   window.open(url, '_blank', 'noopener,noreferrer');
   return true;
 }
+
+export const wasOpenedByLink = (): boolean => window.location.pathname !== '/';

@@ -12,17 +12,14 @@ export type CollectionOptions<Item> = {
   schema: v.GenericSchema<unknown, Item>;
   /** The head of each is kept for offline use, the first list before the second. */
   keptLists: Listing<Item>[];
-  isNeededAtLaunch?: boolean;
 };
 
 export const collectionFormat = <Item extends Identified>({
   schema,
   keptLists,
-  isNeededAtLaunch,
 }: CollectionOptions<Item>): SavedFormat<CollectionState<Item>> => ({
   version: 1,
   kind: 'cache',
-  isNeededAtLaunch,
   schema: v.object({
     items: v.record(v.string(), schema),
     checkedAt: v.record(v.string(), v.number()),

@@ -5,7 +5,6 @@ import { pastEvents, upcomingEvents } from '@/lib/rules/events/listings';
 import { allNews } from '@/lib/rules/news/listings';
 import { newsItemSchema, type NewsItem } from '@/lib/rules/news/newsItem';
 import { closedSurveys, openSurveys } from '@/lib/rules/surveys/listings';
-import { allResults, resultsSchema, type Results } from '@/lib/rules/surveys/results';
 import { surveySchema, type Survey } from '@/lib/rules/surveys/survey';
 import { createSavedCollection } from '../collections/createCollection';
 import type { CollectionState } from '../collections/state';
@@ -15,25 +14,18 @@ export type ContentState = {
   events: CollectionState<TownEvent>;
   news: CollectionState<NewsItem>;
   surveys: CollectionState<Survey>;
-  results: CollectionState<Results>;
 };
-
-const isNeededAtLaunch = true;
 
 export const alerts = createSavedCollection('alerts', {
   schema: alertSchema,
   keptLists: [currentAlerts, resolvedAlerts],
-  isNeededAtLaunch,
 });
 export const events = createSavedCollection('events', {
   schema: eventSchema,
   keptLists: [upcomingEvents, pastEvents],
-  isNeededAtLaunch,
 });
-export const news = createSavedCollection('news', { schema: newsItemSchema, keptLists: [allNews], isNeededAtLaunch });
+export const news = createSavedCollection('news', { schema: newsItemSchema, keptLists: [allNews] });
 export const surveys = createSavedCollection('surveys', {
   schema: surveySchema,
   keptLists: [openSurveys, closedSurveys],
-  isNeededAtLaunch,
 });
-export const results = createSavedCollection('results', { schema: resultsSchema, keptLists: [allResults] });

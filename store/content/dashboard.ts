@@ -12,7 +12,7 @@ import type { Identified } from '@/lib/rules/values';
 import { selectNow } from '../clock';
 import type { Collection } from '../collections/createCollection';
 import { selectProblem, type Read } from '../reads/load';
-import { selectIsDashboardRestored } from '../rootReducer';
+import { selectIsDashboardRestored } from '../state';
 import type { RootState, Thunk } from '../types';
 import { alerts, events, news, surveys } from './collections';
 import { firstContentArrived } from './seen';

@@ -36,7 +36,6 @@ export const seenSlice = createSlice({
 export const seenFormat: SavedFormat<SeenState> = {
   version: 1,
   kind: 'cache',
-  isNeededAtLaunch: true,
   schema: v.object({
     since: v.nullable(v.number()),
     opened: v.record(v.string(), v.number()),

@@ -9,7 +9,8 @@ import { eventListing } from '@/lib/rules/events/listings';
 import { allNews } from '@/lib/rules/news/listings';
 import { closedSurveys, openSurveys } from '@/lib/rules/surveys/listings';
 import type { ListSource } from '../collections/lists';
-import { alerts, events, news, results, surveys } from './collections';
+import { alerts, events, news, surveys } from './collections';
+import { results } from './results';
 
 export const alertSource = { collection: alerts, fetch: fetchAlert };
 export const eventSource = { collection: events, fetch: fetchEvent };

@@ -4,7 +4,7 @@ import { signOut, userRead } from '../account/actions';
 import { myResponseList } from '../account/responses';
 import { selectUserId, staffDataWiped } from '../account/slice';
 import { pageRead } from '../collections/lists';
-import { toastShown } from '../notices';
+import { toastShown } from '../toasts';
 import { load, loadOnWaking } from '../reads/load';
 import type { AppStore, Stop } from '../types';
 import { stopAll, watch } from '../watch';

@@ -3,7 +3,7 @@ import { watchBannerTaps } from '@/lib/device/notifications';
 import { pushService } from '@/lib/device/pushService';
 import { sendDueNotifications } from '@/lib/queries/push';
 import { jittered } from '@/lib/rules/freshness';
-import { linkRequested } from '../notices';
+import { linkRequested } from '../activity';
 import { isRestored } from '../persistence/persisted';
 import { readFeed } from '../push/readFeed';
 import { receivePush } from '../push/receive';

@@ -9,13 +9,9 @@ export type SavedFormat<State> = {
   version: number;
   /** A cache can be fetched again, and is dropped when in doubt. A record is the person's own, and never is. */
   kind: 'cache' | 'record';
-  /** Others are read only after the first screen is up. */
-  isNeededAtLaunch?: boolean;
   schema: v.GenericSchema<unknown, Partial<State>>;
   pick?: (state: State) => unknown;
 };
-
-export type Disk = { afterFirstScreen: () => Promise<void>; failedWrites: Set<string> };
 
 // After a failed read redux-persist would write empty state over the record, so the read must not fail.
 async function readPatiently(key: string, pause = SECOND / 4): Promise<string | null> {
@@ -29,14 +25,13 @@ async function readPatiently(key: string, pause = SECOND / 4): Promise<string | 
 
 export function persisted<State>(
   { name, reducer }: { name: string; reducer: Reducer<State> },
-  { version, kind, isNeededAtLaunch, schema, pick = (state) => state }: SavedFormat<State>,
-  disk: Disk,
+  { version, kind, schema, pick = (state) => state }: SavedFormat<State>,
+  failedWrites: Set<string>,
 ): Reducer<State> {
   let storedText: string | null = null;
   let writing = Promise.resolve();
 
   async function getItem(key: string): Promise<Partial<State> | undefined> {
-    if (!isNeededAtLaunch) await disk.afterFirstScreen();
     storedText = await (kind === 'record' ? readPatiently(key) : storage.read(key));
     if (storedText === null) return undefined;
     const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), data: schema }));
@@ -52,10 +47,10 @@ export function persisted<State>(
     storedText = text;
     try {
       await writing;
-      disk.failedWrites.delete(name);
+      failedWrites.delete(name);
     } catch {
       storedText = null;
-      disk.failedWrites.add(name);
+      failedWrites.add(name);
     }
   }
 
@@ -72,5 +67,5 @@ export function persisted<State>(
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }
 
-export const isRestored = (slice: object): boolean =>
-  (slice as { _persist?: { rehydrated: boolean } })._persist?.rehydrated === true;
+export const isRestored = (slice: object | undefined): boolean =>
+  (slice as { _persist?: { rehydrated: boolean } } | undefined)?._persist?.rehydrated === true;

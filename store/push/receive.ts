@@ -6,7 +6,7 @@ import { selectUserId } from '../account/slice';
 import { wokeUp } from '../activity';
 import { itemRead } from '../collections/items';
 import { dashboardRead } from '../content/dashboard';
-import { toastShown } from '../notices';
+import { toastShown } from '../toasts';
 import { loadAfresh } from '../reads/load';
 import type { Thunk } from '../types';
 

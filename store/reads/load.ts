@@ -3,7 +3,7 @@ import { asFailure } from '@/lib/rules/failure';
 import type { Problem } from '@/lib/rules/freshness';
 import { selectUserId } from '../account/slice';
 import { clockCorrected } from '../clock';
-import { selectAreCachesRestored } from '../rootReducer';
+import { selectAreCachesRestored } from '../state';
 import type { RootState, Thunk } from '../types';
 import { readFailed, readSlowed, readStarted, readSucceeded } from './requests';
 

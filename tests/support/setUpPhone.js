@@ -27,6 +27,7 @@ beforeAll(async () => {
   const { cssToReactNativeRuntime } = require('react-native-css-interop/dist/css-to-rn');
   const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
 
+  require('react-native-css-interop/dist/runtime/components');
   require('react-native-css-interop/dist/runtime/native/styles').injectData(
     cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 }),
   );

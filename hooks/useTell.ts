@@ -1,10 +1,5 @@
-import { linkRequested, toastShown, type ToastMessage } from '@/store/notices';
+import { toastShown, type ToastMessage } from '@/store/toasts';
 import { useAppDispatch } from './useStore';
-
-export function useOpenLink(): (link: string) => void {
-  const dispatch = useAppDispatch();
-  return (link) => dispatch(linkRequested(link));
-}
 
 export function useTell(): (text: string, tone: ToastMessage['tone']) => void {
   const dispatch = useAppDispatch();

@@ -6,15 +6,22 @@ import { keepBodies } from '@/store/listeners/keepBodies';
 import { keepReceiving } from '@/store/listeners/keepReceiving';
 import { keepSending } from '@/store/listeners/keepSending';
 import { keepTidy } from '@/store/listeners/keepTidy';
-import { selectAreCachesRestored } from '@/store/rootReducer';
+import { selectAreCachesRestored } from '@/store/state';
 import { stopAll } from '@/store/watch';
+import { Navigation } from './navigation/Navigation';
+
+export { laterSlices } from '@/store/laterSlices';
 
 const listeners = [keepBodies, keepAccount, keepSending, keepTidy, keepReceiving];
 
-/** Whatever runs beside the screens but can wait until the first one is up. */
-export function Services(): ReactElement {
+export function WholeApp({ onReady }: { onReady: () => void }): ReactElement {
   const store = useAppStore();
   const isRestored = useAppSelector(selectAreCachesRestored);
   useEffect(() => (isRestored ? stopAll(...listeners.map((start) => start(store))) : undefined), [store, isRestored]);
-  return <Toast />;
+  return (
+    <>
+      <Navigation onReady={onReady} />
+      <Toast />
+    </>
+  );
 }

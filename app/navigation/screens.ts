@@ -20,15 +20,15 @@ import { InboxScreen } from '../staff/InboxScreen';
 import { StaffListScreen } from '../staff/StaffListScreen';
 import { StaffScreen } from '../staff/StaffScreen';
 import { AlertsScreen } from '../tabs/AlertsScreen';
+import { DashboardScreen } from '../tabs/DashboardScreen';
 import { EventsScreen } from '../tabs/EventsScreen';
 import { MoreScreen } from '../tabs/MoreScreen';
 import { NewsScreen } from '../tabs/NewsScreen';
-import type { LaterRouteName, RouteParams } from './routes';
-
-export { Services } from '../Services';
+import type { RouteName, RouteParams } from './routes';
 
 // Functions, so that a screen's module runs only when that screen is first opened.
-export const screens: Record<LaterRouteName, () => ComponentType<RouteParams>> = {
+export const screens: Record<RouteName, () => ComponentType<RouteParams>> = {
+  dashboard: () => DashboardScreen,
   events: () => EventsScreen,
   alerts: () => AlertsScreen,
   news: () => NewsScreen,

@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Dashboard } from '@/components/dashboard/Dashboard';
+import { links } from '@/constants/links';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
+import { useOpenLink } from '@/hooks/useOpenLink';
+import { TabBar } from './navigation/TabBar';
+
+/** The top of the dashboard with no navigator around it. A tap leaves its link for the whole app to take. */
+export function FirstFrame({ isCovered }: { isCovered: boolean }): ReactElement | null {
+  const openLink = useOpenLink();
+  const [hasTabs, setHasTabs] = useState(false);
+  const [isGone, setIsGone] = useState(false);
+  useAfterFrame(() => setHasTabs(true));
+  // Native screens can attach a frame after they mount.
+  useAfterFrame(() => setIsGone(true), isCovered);
+  if (isGone) return null;
+
+  return (
+    <View aria-hidden={isCovered} className="absolute inset-0">
+      <Dashboard />
+      {hasTabs && <TabBar selected="dashboard" onPress={(tab) => openLink(links[tab])} />}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { FirstFrame } from './FirstFrame';
+
+type Later = typeof import('./WholeApp');
+
+function useLaterCode(): Later | undefined {
+  const store = useAppStore();
+  const [later, setLater] = useState<Later>();
+  // On the web this is a download, which a reconnect or a tap tries again.
+  const attempt = useAppSelector(
+    ({ activity }) => !later && activity.isFirstScreenUp && `${activity.wakeUps} ${activity.pendingLink}`,
+  );
+  useEffect(() => {
+    if (!attempt) return;
+    import('./WholeApp').then((code) => {
+      store.addSlices(code.laterSlices);
+      setLater(code);
+    }, console.warn);
+  }, [attempt, store]);
+  return later;
+}
+
+/** The alerts are drawn first, so they wait for no other code. The whole app then mounts on top of them. */
+export function Stages(): ReactElement {
+  const later = useLaterCode();
+  const [isCovered, setIsCovered] = useState(false);
+  // A launch by link goes straight to the whole app.
+  const [hasFirstFrame] = useState(!useAppStore().getState().activity.isFirstScreenUp);
+
+  return (
+    <View className="flex-1 bg-page">
+      {hasFirstFrame && <FirstFrame isCovered={isCovered} />}
+      {later && <later.WholeApp onReady={() => setIsCovered(true)} />}
+    </View>
+  );
+}
