@@ -54,5 +54,6 @@ export const linking: LinkingOptions<ParamListBase> = {
   },
   getPathFromState: (state) => linkOf(focusedRoute(state)),
   // A link that arrives while the app runs opens on top, so a half-filled form is not lost.
-  getActionFromState: (state) => actionToOpen(focusedRoute(state)) as never,
+  // The library would aim the action at the tabs, and it is meant for the open tab's stack.
+  getActionFromState: (state) => ({ ...actionToOpen(focusedRoute(state)), target: undefined }) as never,
 };
