@@ -50,6 +50,17 @@ end $$;
 create trigger mirror_account after insert or update of email on auth.users
 for each row execute function private.mirror_account();
 
+-- Auth lets anyone sign up any address with a password, which would open the account once its owner confirmed it.
+create function private.forget_password() returns trigger language plpgsql set search_path = '' as $$
+begin
+  new.encrypted_password := '';
+  return new;
+end $$;
+
+create trigger forget_password before update on auth.users
+  for each row when (old.email_confirmed_at is null and new.email_confirmed_at is not null)
+  execute function private.forget_password();
+
 -- Read from the table on every request, so a revoked role ends at once, whatever the token says.
 create function private.is_editor() returns boolean
 language sql stable security definer set search_path = '' as $$

@@ -1,14 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { createClient } from '@supabase/supabase-js';
 import { addSurvey, answerReport, fileReport, respond, setStatus, uploadPhoto } from '../support/content';
-import { anonymous, call, column, local, person, photoKeysOf, sql } from '../support/town';
+import { anonymous, call, codeSentTo, column, newAuth, person, photoKeysOf, sql } from '../support/town';
 
 const deleteAccount = async ({ client }) => (await client.functions.invoke('delete-account')).data;
 
 test('a new account is a resident, whatever its metadata says', async () => {
-  const { auth } = createClient(local.url, local.key, { auth: { autoRefreshToken: false } });
+  const auth = newAuth();
   await auth.signInWithOtp({ email: 'sly@example.org', options: { data: { role: 'editor' } } });
   expect(await sql('select email, role from users')).toEqual([{ email: 'sly@example.org', role: 'resident' }]);
+});
+
+test('a password that someone else set for an address is of no use once its owner signs in', async () => {
+  const auth = newAuth();
+  const claim = { email: 'clerk@example.org', password: randomUUID() };
+  await auth.signUp(claim);
+  const owner = await auth.verifyOtp({ email: claim.email, token: await codeSentTo(claim.email), type: 'email' });
+
+  expect(owner.data.user.email).toBe(claim.email);
+  expect((await auth.signInWithPassword(claim)).data.session).toBeNull();
 });
 
 test('two respondents delete their accounts: both responses still count, their reports and photos are gone', async () => {

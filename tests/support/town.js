@@ -12,7 +12,8 @@ export const local = JSON.parse(process.env.LOCAL_SUPABASE);
 const directFetch = (url, init) => (globalThis.nodeWeb ?? globalThis).fetch(String(url), init);
 
 const clientWith = (key, options) => createClient(local.url, key, { global: { fetch: directFetch }, ...options });
-const authWith = (key) => clientWith(key, { auth: { persistSession: false, autoRefreshToken: false } }).auth;
+
+export const newAuth = () => clientWith(local.key, { auth: { persistSession: false, autoRefreshToken: false } }).auth;
 
 export const anonymous = clientWith(local.key, { accessToken: async () => null });
 export const service = clientWith(local.secretKey, { accessToken: async () => null });
@@ -29,14 +30,15 @@ export async function closeTown() {
 }
 
 export async function person(role = 'resident', department = null) {
-  const credentials = { email: `${role}-${randomUUID()}@example.org`, password: randomUUID() };
-  await authWith(local.secretKey).admin.createUser({ ...credentials, email_confirm: true });
-  const { session } = (await authWith(local.key).signInWithPassword(credentials)).data;
-  await sql('select private.set_role($1, $2, $3)', credentials.email, role, department);
+  const email = `${role}-${randomUUID()}@example.org`;
+  const auth = newAuth();
+  await auth.signInWithOtp({ email });
+  const { session } = (await auth.verifyOtp({ email, token: await codeSentTo(email), type: 'email' })).data;
+  await sql('select private.set_role($1, $2, $3)', email, role, department);
   const client = clientWith(local.key, { accessToken: async () => session.access_token });
   return {
     id: session.user.id,
-    email: credentials.email,
+    email,
     client,
     call: (name, parameters) => call(client, name, parameters),
   };
