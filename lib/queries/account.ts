@@ -1,15 +1,11 @@
 import type { AuthError } from '@supabase/supabase-js';
 import * as v from 'valibot';
-import { SECOND } from '@/constants/durations';
 import { userSchema, type User } from '@/lib/rules/account/user';
 import { Failure } from '@/lib/rules/failure';
 import { withinDeadline } from './clients/deadline';
 import { callFunction } from './clients/functions';
 import { askAs } from './clients/privateClient';
-import { auth } from './clients/session';
-
-// Longer than a read: mail takes time to hand over, and a code can be used only once.
-const TIME_LIMIT = 30 * SECOND;
+import { auth, AUTH_TIME_LIMIT } from './clients/session';
 
 function authFailure({ status }: AuthError, refusal: string): Failure {
   if (!status) return new Failure('unreachable');
@@ -18,13 +14,16 @@ function authFailure({ status }: AuthError, refusal: string): Failure {
 }
 
 export async function sendCode(email: string): Promise<void> {
-  const { error } = await withinDeadline(() => auth().signInWithOtp({ email }), TIME_LIMIT);
+  const { error } = await withinDeadline(() => auth().signInWithOtp({ email }), AUTH_TIME_LIMIT);
   if (error) throw authFailure(error, 'bad_address');
 }
 
 /** Returns the user's id. */
 export async function verifyCode(email: string, token: string): Promise<string> {
-  const { data, error } = await withinDeadline(() => auth().verifyOtp({ email, token, type: 'email' }), TIME_LIMIT);
+  const { data, error } = await withinDeadline(
+    () => auth().verifyOtp({ email, token, type: 'email' }),
+    AUTH_TIME_LIMIT,
+  );
   if (error) throw authFailure(error, 'wrong_code');
   if (!data.session) throw new Failure('server');
   return data.session.user.id;

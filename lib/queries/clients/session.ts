@@ -1,14 +1,20 @@
 import { createClient, type Session, type SupabaseClient } from '@supabase/supabase-js';
+import { SECOND } from '@/constants/durations';
 import { settings } from '@/constants/settings';
 import { storage } from '@/lib/device/storage';
+import { withinDeadline } from './deadline';
 
 type Auth = SupabaseClient['auth'];
 
 const SESSION_KEY = 'resident:session';
 
-// The SDK ends the session at any 4xx. A hotspot's error page, or a rate limit, must not sign anyone out.
+/** Longer than a read: mail takes time to hand over, and a code can be used only once. */
+export const AUTH_TIME_LIMIT = 30 * SECOND;
+
 const sessionSafeFetch: typeof fetch = async (input, init) => {
-  const response = await fetch(input, init);
+  // Every later call joins a renewal that is under way, so one that is never answered must end.
+  const response = await withinDeadline((signal) => fetch(input, { ...init, signal }), AUTH_TIME_LIMIT);
+  // The SDK ends the session at any 4xx. A hotspot's error page, or a rate limit, must not sign anyone out.
   const isVerdict = response.status !== 429 && response.headers.get('content-type')?.includes('json');
   if (String(input).includes('grant_type=refresh_token') && !isVerdict) throw new Error('No answer from Auth.');
   return response;
