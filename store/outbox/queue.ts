@@ -7,10 +7,23 @@ import { isRestored } from '../persistence/persisted';
 import type { Thunk } from '../types';
 import { itemDiscarded, itemQueued } from './slice';
 
+/** Resolves to whether it was stored. The sender waits for the same answer, so a report turned down is never filed. */
+const addToOutbox =
+  (item: OutboxItem): Thunk<Promise<boolean>> =>
+  async (dispatch, _getState, { saveNow, flights }) => {
+    dispatch(itemQueued(item));
+    const storing = saveNow().then((failed) => !failed.has('outbox'));
+    flights.set(item.id, storing);
+    const isStored = await storing;
+    if (!isStored) dispatch(itemDiscarded(item));
+    flights.delete(item.id);
+    return isStored;
+  };
+
 /** Resolves only once the report and its photos are safely on the phone. */
 export const queueReport =
   (id: string, ownerId: string, draft: ReportDraft): Thunk<Promise<void>> =>
-  async (dispatch, getState, { until, saveNow }) => {
+  async (dispatch, getState, { until }) => {
     const files = draft.photos.flatMap((photo) => ('uri' in photo ? { name: newId(), uri: photo.uri } : []));
     const item: OutboxItem = {
       id,
@@ -26,11 +39,7 @@ export const queueReport =
     await until((state) => isRestored(state.outbox));
     if (getState().outbox.items.length >= OUTBOX_SIZE) refuse('outbox_full');
     const copies = await Promise.allSettled(files.map(({ name, uri }) => keepPhoto(name, uri)));
-    if (copies.every(({ status }) => status === 'fulfilled')) {
-      dispatch(itemQueued(item));
-      if (!(await saveNow()).has('outbox')) return;
-      dispatch(itemDiscarded(item));
-    }
+    if (copies.every(({ status }) => status === 'fulfilled') && (await dispatch(addToOutbox(item)))) return;
     await Promise.allSettled(files.map(({ name }) => dropKeptPhoto(name)));
     refuse('not_stored');
   };

@@ -23,8 +23,10 @@ const uploadPhotos =
 /** One attempt. Every step is safe to repeat, so it can be cut off anywhere. */
 export const sendItem =
   (item: OutboxItem): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { flights }) => {
     const { id, ownerId } = item;
+    const isStored = (await flights.get(id)) ?? true;
+    if (!isStored) return;
     const wasOffline = getState().activity.isReportedOffline;
     try {
       await dispatch(
