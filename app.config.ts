@@ -25,12 +25,16 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: BRAND,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACCESS_BACKGROUND_LOCATION'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
-    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND, enableRemoteNotifications: false }],
     ['expo-calendar', { calendarPermission: CALENDAR_REASON, remindersPermission: false }],
     [
       'expo-image-picker',
@@ -46,6 +50,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'To mark where the issue you are reporting is.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],

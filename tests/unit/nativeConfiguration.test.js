@@ -1,0 +1,43 @@
+import { execFileSync } from 'node:child_process';
+
+const introspected = execFileSync('expo', ['config', '--type', 'introspect', '--json'], {
+  env: { ...process.env, EXPO_OFFLINE: '1' },
+});
+const { ios, android } = JSON.parse(introspected)._internal.modResults;
+const { manifest } = android.manifest;
+
+test('iOS asks only for camera, photos, location in use and calendar, each with a plain reason', () => {
+  const reason = expect.stringMatching(/^To .*\.$/);
+  expect(Object.fromEntries(Object.entries(ios.infoPlist).filter(([name]) => /Usage|Background/.test(name)))).toEqual({
+    NSCalendarsFullAccessUsageDescription: reason,
+    NSCalendarsUsageDescription: reason,
+    NSCameraUsageDescription: reason,
+    NSLocationWhenInUseUsageDescription: reason,
+    NSPhotoLibraryUsageDescription: reason,
+  });
+  expect(ios.entitlements).toEqual({});
+});
+
+test('Android asks for nothing beyond those, and takes out what libraries would add', () => {
+  const permissions = (node) =>
+    manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] === node)
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+      .sort();
+  expect(permissions(undefined)).toEqual([
+    ...['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'INTERNET', 'READ_CALENDAR'],
+    ...['READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_CALENDAR', 'WRITE_EXTERNAL_STORAGE'],
+  ]);
+  expect(permissions('remove')).toEqual([
+    'ACCESS_BACKGROUND_LOCATION',
+    'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
+    'SYSTEM_ALERT_WINDOW',
+  ]);
+});
+
+test('a release allows no cleartext traffic, and keeps the session out of Android backups', () => {
+  expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
+  expect(manifest.application[0].$).toMatchObject({ 'android:allowBackup': 'false' });
+  expect(manifest.application[0].$).not.toHaveProperty('android:usesCleartextTraffic');
+});
