@@ -7,6 +7,7 @@ import { useClock } from '@/hooks/useClock';
 import { useIsLargeText } from '@/hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { greetingLine } from '@/lib/rules/dashboard/greeting';
+import { weekdayAndDate } from '@/lib/rules/timeLabels';
 import { firstScreenShown } from '@/store/activity';
 import { dashboardRead, selectDashboardFreshness } from '@/store/content/dashboard';
 import { load } from '@/store/reads/load';
@@ -29,11 +30,11 @@ export function Dashboard({ lowerBlocks, closing }: { lowerBlocks?: ReactNode; c
   return (
     <Page
       title={settings.townName}
-      overline={useClock(greetingLine)}
+      overline={useClock((now) => (isLargeText ? weekdayAndDate(now, now) : greetingLine(now)))}
       leading={!isLargeText && <Tile icon="map-pin" fill="brand" shape="round" />}
       onRefresh={refresh}
     >
-      <Scroll onRefresh={refresh}>
+      <Scroll onRefresh={refresh} keepsPlace={hasContent}>
         <LoadState
           of={{ ...freshness, refresh }}
           failedTitle={dashboardTexts.alerts.failed}

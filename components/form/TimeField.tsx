@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { HOUR } from '@/constants/durations';
 import { formTexts } from '@/constants/texts/forms';
 import { DateTimeInput } from '@/lib/device/DateTimeInput';
@@ -8,6 +8,7 @@ import { spoken } from '@/lib/rules/phrases';
 import { fullMoment } from '@/lib/rules/timeLabels';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { IconLine } from '../ui/IconLine';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -47,6 +48,10 @@ export function TimeField({ name, label, help, optionalAfter }: Props): ReactEle
           <Button look="bare" icon="x" label={formTexts.remove(label)} onPress={() => void field.onChange(null)} />
         )}
       </View>
+      {/* A browser writes the date in its own order, so 01/06 could be either. */}
+      {Platform.OS === 'web' && !Number.isNaN(field.value) && (
+        <IconLine icon="calendar" colour="muted" text={fullMoment(field.value)} />
+      )}
     </Field>
   );
 }

@@ -27,7 +27,7 @@ export function FreshnessBanner({ problem, checkedAt, onRetry }: Props): ReactEl
   return (
     <View className={`rounded-button bg-warning-wash px-3.5 py-1 ${isLargeText ? '' : 'flex-row items-center gap-3'}`}>
       {!isLargeText && <Icon name={problemIcons[problem]} colour="warning" />}
-      <View accessible className="shrink grow py-1">
+      <View accessible aria-live="polite" className="shrink grow py-1">
         <Text size="caption" colour="warning" strong>
           {commonTexts.problems[problem]}
         </Text>

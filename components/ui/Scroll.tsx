@@ -12,6 +12,7 @@ export function useScrollProps(gap: number, onRefresh?: () => Promise<unknown>):
   return {
     contentContainerStyle: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: 16, paddingBottom, gap },
     keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}
@@ -24,12 +25,22 @@ export function useScrollProps(gap: number, onRefresh?: () => Promise<unknown>):
   };
 }
 
-export function Scroll({
-  onRefresh,
-  children,
-}: PropsWithChildren<{ onRefresh?: () => Promise<unknown> }>): ReactElement {
+// Except at the very top, where she must see what has arrived. A browser does all this by itself.
+const ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 16 };
+
+type Props = PropsWithChildren<{
+  onRefresh?: () => Promise<unknown>;
+  /** Whether what she is reading stays put when something arrives above it. */
+  keepsPlace?: boolean;
+}>;
+
+export function Scroll({ onRefresh, keepsPlace, children }: Props): ReactElement {
   return (
-    <ScrollView {...useScrollProps(20, onRefresh)} automaticallyAdjustKeyboardInsets tabIndex={0}>
+    <ScrollView
+      {...useScrollProps(20, onRefresh)}
+      automaticallyAdjustKeyboardInsets
+      maintainVisibleContentPosition={keepsPlace ? ANCHOR : undefined}
+    >
       {children}
     </ScrollView>
   );

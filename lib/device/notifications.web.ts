@@ -1,6 +1,6 @@
 // In a browser the app shows its own banner, which needs no permission and handles its own taps.
 export const areBannersAllowed = async (): Promise<boolean> => true;
-export const askToShowBanners = areBannersAllowed;
+export const askToShowBanners = async (): Promise<boolean> => true;
 export const showSystemBanner = async (): Promise<boolean> => false;
 export const watchBannerTaps = (): (() => void) => () => undefined;
 export const clearBanners = async (): Promise<void> => undefined;

@@ -7,7 +7,10 @@ const LOCAL_NETWORK = /^((10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+|[^
 
 export const isOnLocalNetwork = (host: string): boolean => LOCAL_NETWORK.test(host);
 
-/** Also finds a key pasted with quotes or a prefix around it. */
+/**
+ * Also finds a key pasted with quotes or a prefix around it.
+ * @public for metro.config.js
+ */
 export function isSecretKey(text: string): boolean {
   const token = /eyJ[\w-]+\.[\w-]+\.[\w-]*/.exec(text)?.[0];
   return text.includes('sb_secret_') || (token !== undefined && jwtDecode<{ role?: string }>(token).role !== 'anon');

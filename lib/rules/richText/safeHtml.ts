@@ -5,6 +5,8 @@ const PLAIN_TAGS =
 
 // A browser reads the sign in "pressure < 2 bar" as text; the library would take it for a tag.
 const LESS_THAN_AS_TEXT = /<(?![/!?a-z])/gi;
+// A screen reader would read out its address.
+const UNDESCRIBED_PICTURE = /<img(?![^>]* alt)/g;
 
 export const isSafeLink = (url: string): boolean => /^(https?:\/\/|mailto:|tel:)/i.test(url);
 
@@ -31,5 +33,7 @@ export function safeHtml(html: string, ownPicturesUrl: string, otherTags: 'dropp
       const isSafe = name === 'href' ? isSafeLink(url) : url.startsWith(ownPicturesUrl);
       return isSafe ? `${name}="${escapeAttrValue(url)}"` : '';
     },
-  }).process(html.replace(LESS_THAN_AS_TEXT, '&lt;'));
+  })
+    .process(html.replace(LESS_THAN_AS_TEXT, '&lt;'))
+    .replace(UNDESCRIBED_PICTURE, '<img alt=""');
 }

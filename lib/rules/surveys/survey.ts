@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { instant } from '../values';
 
 export const surveyKinds = ['survey', 'consultation'] as const;
-export const questionTypes = ['single', 'multi', 'scale', 'text'] as const;
+const questionTypes = ['single', 'multi', 'scale', 'text'] as const;
 
 export const questionSchema = v.object({
   id: v.string(),
