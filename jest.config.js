@@ -44,7 +44,10 @@ const phone = (platform) =>
 module.exports = {
   testTimeout: 90_000,
   projects: [
-    project('unit', 'unit', 'ios', { setupFiles: ['<rootDir>/tests/support/setUpProperties.js'] }),
+    project('unit', 'unit', 'ios', {
+      globals: { __DEV__: false },
+      setupFiles: ['<rootDir>/tests/support/setUpProperties.js'],
+    }),
     project('database', 'database', 'ios', { setupFilesAfterEnv: ['<rootDir>/tests/support/setUpDatabase.js'] }),
     phone('ios'),
     phone('android'),

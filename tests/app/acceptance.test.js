@@ -19,6 +19,7 @@ import {
   openTab,
   see,
   seeLabel,
+  seeLabels,
   seeNo,
   signInAs,
   submitReport,
@@ -47,7 +48,7 @@ const tapBanner = () => emit('bannerTap', { notification: { request: phone.banne
 test('1. Empty install', async () => {
   await openApp();
   for (const line of ['No current alerts', 'No upcoming events', 'No news yet', 'No open surveys']) await see(line);
-  expect(labels(/^0 /)).toEqual(['0 Current alerts', '0 Upcoming events', '0 Recent news', '0 Open surveys']);
+  await seeLabels(/^0 /, ['0 Current alerts', '0 Upcoming events', '0 Recent news', '0 Open surveys']);
   expect(phone.askedFor).toEqual([]);
 });
 

@@ -99,3 +99,5 @@ export async function answerReport(dispatcher, { id }, status, reply = '') {
 }
 
 export const setStatus = (table, { id }, status) => sql(`update ${table} set status = $1 where id = $2`, status, id);
+
+export const addNote = ({ id, status }, note) => insert('alert_status_changes', { alert_id: id, status, note });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native/pure';
-import { openApp } from './app';
+import { openApp, pass } from './app';
 import { phone } from './phone';
 import { codeSentTo } from './town';
 
@@ -33,7 +33,16 @@ const found = (what, query) =>
 
 export const see = (text) => found(text, () => screen.queryAllByText(text));
 export const seeLabel = (label) => found(label, () => screen.queryAllByLabelText(label));
-export const seeNo = (text) => eventually(() => expect(texts(text)).toEqual([]));
+export const seeTexts = (pattern, expected) => eventually(() => expect(texts(pattern)).toEqual(expected));
+export const seeLabels = (pattern, expected) => eventually(() => expect(labels(pattern)).toEqual(expected));
+export const seeNo = (text) => seeTexts(text, []);
+
+/** Returns once the whole app has taken over from the first frame, and what it fetched is stored. */
+export async function seeDashboard() {
+  await seeLabel(/^Report an issue/);
+  await seeLabels('Refresh', ['Refresh']);
+  await pass(500);
+}
 
 export const tap = async (label) => fireEvent.press(await seeLabel(label));
 export const seeSwitch = (name) => found(name, () => screen.queryAllByRole('switch', { name }));
@@ -43,7 +52,16 @@ export const typed = async (label) => (await seeLabel(label)).props.value;
 export const openTab = async (name) =>
   fireEvent.press(await found(name, () => screen.queryAllByRole('tab', { name: new RegExp(`^${name}`) })));
 
-export const listedTitles = () => screen.getByTestId('list').props.data.map(({ title }) => title);
+/** Every row of the list in front, drawn or not. */
+export const seeListed = (titles) =>
+  eventually(() => expect(screen.getByTestId('list').props.data.map(({ title }) => title)).toEqual(titles));
+
+export async function refresh() {
+  await pass(100);
+  await tap('Refresh');
+  await pass(100);
+}
+
 export const scrollToEnd = () => fireEvent(screen.getByTestId('list'), 'endReached');
 
 /** On the sign-in screen. */

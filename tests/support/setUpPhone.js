@@ -1,4 +1,4 @@
-import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Dimensions, Linking, Platform } from 'react-native';
 import { closeApp } from './app';
 import { network } from './network';
 import { listen, phone, resetPhone } from './phone';
@@ -14,9 +14,6 @@ jest.mock('react-native-reanimated', () => mockLeftOut());
 expect.extend(require('@testing-library/react-native/matchers'));
 Object.assign(globalThis, globalThis.nodeWeb, { fetch: network.fetch });
 
-// Replies from a real server arrive when they will, so React schedules its work as it does on a phone.
-globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-
 // Metro compiles Tailwind for the app; do the same here so className becomes real styles.
 beforeAll(async () => {
   process.env.NATIVEWIND_OS = Platform.OS;
@@ -27,15 +24,21 @@ beforeAll(async () => {
   const { cssToReactNativeRuntime } = require('react-native-css-interop/dist/css-to-rn');
   const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
 
+  // NativeWind's list of components holds one that React Native warns of.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   require('react-native-css-interop/dist/runtime/components');
   require('react-native-css-interop/dist/runtime/native/styles').injectData(
     cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 }),
   );
 });
 
+// The SDK's own line for a request that a test made fail.
+const FAILED_REQUEST = /^AuthRetryableFetchError/;
 let complaints;
 
 beforeEach(async () => {
+  // Replies from a real server arrive when they will, so React schedules its work as it does on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await emptyTown();
   resetPhone();
   network.reset();
@@ -43,6 +46,7 @@ beforeEach(async () => {
     advanceTimers: 5,
     doNotFake: ['nextTick', 'setImmediate', 'clearImmediate', 'queueMicrotask', 'performance'],
   });
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   AppState.currentState = 'active';
   AppState.addEventListener = (_event, listener) => listen('appState', listener);
   Linking.getInitialURL = async () => phone.launchLink;
@@ -51,7 +55,9 @@ beforeEach(async () => {
   AccessibilityInfo.isReduceMotionEnabled = async () => true;
   complaints = [];
   for (const level of ['error', 'warn'])
-    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...words) => FAILED_REQUEST.test(words[0]) || complaints.push(words.join(' ')));
 });
 
 afterEach(async () => {
