@@ -1,0 +1,125 @@
+import { loadDemoTown } from '../../scripts/lib/demoTown';
+import { button, expect, openDashboard, shown, test } from '../support/browser/fixtures';
+import { inEveryLook, inspect, scaleText } from '../support/browser/inspection';
+import { addAlert, addNews } from '../support/content';
+import { local, sql } from '../support/town';
+
+const DASHBOARD = '**/rpc/dashboard';
+const neverAnswer = () => {};
+
+inEveryLook(() => {
+  test('the dashboard with content: fresh, changed, failing and offline', async ({ page, context }) => {
+    await loadDemoTown(local);
+    await openDashboard(page);
+    await inspect(page, 'dashboard');
+
+    await sql(`update alerts set status = 'resolved' where severity = 'info'`);
+    await sql(`update alerts set expected_end_at = now() - interval '10 minutes' where severity = 'critical'`);
+    for (let count = 0; count < 12; count += 1) await addAlert({ title: 'Low pressure' });
+    await button(page, 'Refresh').click();
+    await button(page, 'Show 10 more').waitFor();
+    await page.route(DASHBOARD, (route) => route.fulfill({ status: 500, json: {} }), { times: 1 });
+    await button(page, 'Refresh').click();
+    await shown(page, 'The town’s server has a problem').waitFor();
+    await inspect(page, 'dashboard-changed');
+
+    await context.setOffline(true);
+    await expect(shown(page, 'You are offline')).toBeVisible();
+    await inspect(page, 'dashboard-offline');
+  });
+
+  test('the dashboard without content: loading, failed and empty', async ({ page }) => {
+    const asked = new Promise((resolve) => page.route(DASHBOARD, resolve, { times: 1 }));
+    await openDashboard(page);
+    await inspect(page, 'dashboard-loading');
+    await (await asked).abort();
+    await shown(page, 'Couldn’t check for alerts').waitFor();
+    await inspect(page, 'dashboard-failed');
+    await button(page, 'Retry').click();
+    await expect(shown(page, 'No current alerts')).toBeVisible();
+    await inspect(page, 'dashboard-empty');
+  });
+});
+
+test('at 200% text on a 320-wide screen, alerts come first and wrap in full', async ({ page }) => {
+  const title = 'Trinkwasserversorgungsunterbrechung: no water anywhere between the market and the old railway bridge';
+  const area = 'Market Square, Mill Street, Llanfairpwllgwyngyllgogerychwyrndrobwll Road and all their side streets';
+  for (const severity of ['critical', 'warning']) await addAlert({ title, area, severity });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await scaleText(page, 2);
+  await openDashboard(page);
+
+  const texts = page.locator('main').getByText(new RegExp(`${title}|${area}`));
+  const isWhole = (all) =>
+    all.map((text) => text.scrollHeight <= text.clientHeight + 1 && text.offsetLeft + text.scrollWidth <= 320);
+  expect(await texts.evaluateAll(isWhole)).toEqual([true, true, true, true]);
+  await expect(texts.first()).toHaveCSS('font-size', '34px');
+  await expect(texts.first()).toBeInViewport();
+  await expect(button(page, '2 Current alerts')).not.toBeInViewport();
+});
+
+test('a refresh that brings a critical alert announces it, and moves neither focus nor scroll', async ({
+  page,
+  context,
+}) => {
+  await loadDemoTown(local);
+  await openDashboard(page);
+  await page.waitForLoadState('networkidle');
+  const row = button(page, /^Council adopts/);
+  await row.focus();
+  const before = await row.boundingBox();
+
+  await context.setOffline(true);
+  await addAlert({ title: 'Gas leak', severity: 'critical' });
+  await context.setOffline(false);
+
+  await expect(page.getByRole('alert').filter({ hasText: 'Gas leak' })).toHaveText([
+    'Critical alert: Gas leak, Mill Street.',
+  ]);
+  await expect(row).toBeFocused();
+  expect(await row.boundingBox()).toEqual(before);
+});
+
+for (const [reducedMotion, pulses] of [
+  ['no-preference', true],
+  ['reduce', false],
+]) {
+  test(`with motion set to ${reducedMotion}, the placeholder ${pulses ? 'pulses' : 'is still'}`, async ({ page }) => {
+    await page.emulateMedia({ reducedMotion });
+    await page.route(DASHBOARD, neverAnswer);
+    await openDashboard(page);
+    const opacities = new Set();
+    for (let look = 0; look < 15; look += 1) {
+      opacities.add(await page.getByRole('progressbar').evaluate(({ style }) => style.opacity));
+      await page.waitForTimeout(100);
+    }
+    expect(opacities.size > 1).toBe(pulses);
+  });
+}
+
+test('a picture that is broken, or never comes, holds up no text and leaves no broken sign', async ({ page }) => {
+  await addNews({ title: 'Broken', cover_key: 'missing.jpg' });
+  await addNews({ title: 'Slow', cover_key: 'slow.jpg' });
+  await page.route('**/slow.jpg', neverAnswer);
+  await openDashboard(page);
+
+  await expect(button(page, /^Slow/)).toBeVisible();
+  await expect(button(page, /^Broken/)).toBeVisible();
+  await expect(button(page, /^Broken/).locator('img')).toHaveCount(0);
+});
+
+test('a relaunch shows the saved alerts before any reply or other code, and keeps a tap made then', async ({
+  page,
+}) => {
+  await addAlert({ description: 'A main has burst.' });
+  await openDashboard(page);
+  await page.waitForFunction(() => localStorage['resident:alerts']?.includes('No water'));
+
+  await page.route(`${local.url}/**`, neverAnswer);
+  const laterCode = new Promise((resolve) => page.route('**/WholeApp-*.js', resolve));
+  await page.reload({ waitUntil: 'commit' });
+  await button(page, /No water/).click();
+  await (await laterCode).continue();
+
+  await expect(shown(page, 'A main has burst.')).toBeVisible();
+});

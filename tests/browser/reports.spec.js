@@ -1,0 +1,88 @@
+import sharp from 'sharp';
+import { button, choice, expect, field, shown, signIn, test } from '../support/browser/fixtures';
+import { local, person, sql, storedPhoto } from '../support/town';
+
+test.use({ geolocation: { latitude: 0, longitude: 14 }, permissions: ['geolocation'] });
+
+test.beforeEach(async ({ page }) => {
+  await signIn(page, await person());
+  await button(page, /^Report an issue/).click();
+  await choice(page, 'Road damage').click();
+  await field(page, 'Description').fill('A deep pothole in the cycle lane.');
+  await field(page, 'Address').fill('14 Station Road');
+});
+
+async function attach(page, buffer) {
+  page.once('filechooser', (chooser) => chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
+  await button(page, 'Choose photos').click();
+}
+
+async function submit(page) {
+  await button(page, 'Submit').click();
+  await shown(page, 'It has gone to: Roads.').waitFor();
+  return (await sql('select * from reports'))[0];
+}
+
+/** Noise, which compresses badly, with a red top left corner. The tag says to turn it clockwise. */
+const sidewaysPhoto = (width, height) =>
+  sharp({ create: { width, height, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 60 } } })
+    .composite([{ input: { create: { width: 200, height: 200, channels: 3, background: 'red' } }, left: 0, top: 0 }])
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '50/1 4/1 48/1' } })
+    .jpeg({ quality: 95 })
+    .toBuffer();
+
+for (const [given, expected] of [
+  [[4000, 3000], { width: 1200, height: 1600 }],
+  [[800, 600], { width: 600, height: 800 }],
+]) {
+  test(`a ${given.join(' x ')} photo with a rotation tag and GPS data arrives upright and bare`, async ({ page }) => {
+    const original = await sidewaysPhoto(...given);
+    expect(await sharp(original).metadata()).toMatchObject({ orientation: 6, exif: expect.anything() });
+    await attach(page, original);
+    const photo = await storedPhoto((await submit(page)).photo_keys[0]);
+
+    const { format, width, height, exif } = await sharp(photo).metadata();
+    expect({ format, width, height, exif }).toEqual({ format: 'jpeg', ...expected, exif: undefined });
+    expect(photo.length).toBeLessThanOrEqual(1_500_000);
+    const topRight = { left: width - 20, top: 20, width: 1, height: 1 };
+    const [red, green] = await sharp(photo).extract(topRight).raw().toBuffer();
+    expect(red - green).toBeGreaterThan(200);
+  });
+}
+
+test('a file that is no picture is turned down, and the report still goes', async ({ page }) => {
+  await attach(page, Buffer.from('not a picture'));
+  await button(page, 'That picture could not be read. Try another.').click();
+  expect((await submit(page)).photo_keys).toEqual([]);
+});
+
+test('the pin can be dragged and nudged, and is stored where it was left', async ({ page }) => {
+  await button(page, 'Use my position').click();
+  await button(page, 'Move the pin 5 m north').click();
+  await page.getByTestId('pin').hover();
+  const { x, y, width, height } = await page.getByTestId('pin').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 40, y + height / 2, { steps: 40 });
+  await page.mouse.up();
+
+  await expect(shown(page, /^5 m north and (39|40) m west of you$/)).toBeVisible();
+  const { lat, lng } = await submit(page);
+  expect([lat * 111_320, (lng - 14) * 111_320]).toEqual([expect.closeTo(5), expect.closeTo(-40, -0.5)]);
+});
+
+test('a queued report and its photo outlive the page', async ({ page }) => {
+  await attach(page, await sidewaysPhoto(800, 600));
+  await page.getByRole('img', { name: 'Photo 1' }).waitFor();
+  await page.route(`${local.url}/**`, () => {});
+  await button(page, 'Submit').click();
+  await shown(page, 'It is stored on this phone').waitFor();
+
+  const reopened = await page.context().newPage();
+  await page.close();
+  await reopened.goto('/reports');
+
+  await expect(button(reopened, /^R-\d{4}-000001/)).toBeVisible();
+  const [{ photo_keys }] = await sql('select photo_keys from reports');
+  expect((await sharp(await storedPhoto(photo_keys[0])).metadata()).height).toBe(800);
+});
