@@ -29,6 +29,7 @@ export default {
     fontSize: {
       figure: ['1.375rem', '1.75rem'],
       title: ['1.25rem', '1.625rem'],
+      'capped-title': ['26px', '34px'],
       subtitle: ['1.0625rem', '1.4375rem'],
       body: ['0.9375rem', '1.3125rem'],
       caption: ['0.8125rem', '1.125rem'],

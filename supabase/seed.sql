@@ -95,7 +95,7 @@ insert into public.questions (survey_id, "order", type, text, options, required)
 
 insert into public.responses (survey_id, answers, submitted_at)
 select survey_id,
-  jsonb_object_agg(id, case type when 'scale' then to_jsonb(least(5, 1 + n % 3 + n % 4)) else to_jsonb(options[1 + n % 11 % 7 % 4]) end),
+  jsonb_object_agg(id, case type when 'scale' then to_jsonb(least(5, 1 + n % 3 + n % 4)) else to_jsonb(options[1 + n % 13 % 7 % 4]) end),
   now() - interval '30 days'
 from public.questions, generate_series(1, 64) n
 where survey_id = '5a27e700-0000-4000-8000-000000000002' group by survey_id, n;

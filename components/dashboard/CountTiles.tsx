@@ -27,7 +27,7 @@ function CountTile({ topic, isCompact }: { topic: Topic; isCompact: boolean }): 
     >
       <View className="flex-row items-center justify-between pr-1.5">
         <Tile icon={icon} fill={topic === 'alerts' && count === 0 ? 'good' : fill} shape="small" />
-        <Text size={count !== null && count > 9 ? 'body' : 'figure'} strong>
+        <Text size={isCompact && Number(count) > 9 ? 'body' : 'figure'} strong>
           {count === null ? '–' : shortCount(count)}
         </Text>
       </View>

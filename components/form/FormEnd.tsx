@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { formTexts } from '@/constants/texts/forms';
+import { Caption } from '../ui/Caption';
 import { ErrorLine } from '../ui/Field';
-import { Text } from '../ui/Text';
 
 type Props = PropsWithChildren<{
   note?: string | false;
@@ -19,11 +19,7 @@ export function FormEnd({ note, isLong, children }: Props): ReactElement {
     <View className="gap-2">
       {!!problem && <ErrorLine text={problem} />}
       {children}
-      {!!note && (
-        <Text size="caption" colour="muted" className="text-center">
-          {note}
-        </Text>
-      )}
+      <Caption text={note} className="text-center" />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { spoken } from '@/lib/rules/phrases';
 import { surveyCaption, surveyDeadline } from '@/lib/rules/surveys/labels';
 import { isOpen, type Survey } from '@/lib/rules/surveys/survey';
+import { Caption } from '../ui/Caption';
 import { IconLine } from '../ui/IconLine';
 import { Text } from '../ui/Text';
 import { Tile } from '../ui/Tile';
@@ -42,9 +43,7 @@ export const SurveyCard = memo(function SurveyCard({ survey, summary }: Props): 
           {!useIsLargeText() && <Tile icon="bar-chart-2" fill={tone} />}
           <View className="flex-1 gap-0.5">
             <Text strong>{survey.title}</Text>
-            <Text size="caption" colour="muted">
-              {surveyCaption(survey)}
-            </Text>
+            <Caption text={surveyCaption(survey)} />
           </View>
         </View>
         {!!summary && <Text size="caption">{summary}</Text>}

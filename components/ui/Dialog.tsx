@@ -17,14 +17,16 @@ function Dialog({
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim px-4 py-16">
         <View className="max-h-full w-full max-w-[420px] rounded-card border border-line bg-card">
-          <ScrollView contentContainerStyle={{ gap: 12, padding: 20 }}>
+          <ScrollView tabIndex={0} contentContainerStyle={{ gap: 12, padding: 20, paddingBottom: 12 }}>
             <Text heading={2} size="subtitle">
               {title}
             </Text>
-            <Text className="mb-2">{message}</Text>
+            <Text>{message}</Text>
+          </ScrollView>
+          <View className="gap-3 px-5 pb-5 pt-2">
             <Button look={isSafe ? 'solid' : 'danger'} label={action} onPress={() => answer(true)} />
             <Button look="outline" label={commonTexts.cancel} onPress={() => answer(false)} />
-          </ScrollView>
+          </View>
         </View>
       </View>
     </Modal>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useLayout';
+import { Caption } from './Caption';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 import { Tile } from './Tile';
@@ -14,11 +15,7 @@ export function Fact({ icon, tone = 'muted', name, text }: Props): ReactElement 
     <View accessible className="flex-row items-center gap-3 p-3.5">
       {!useIsLargeText() && <Tile icon={icon} fill={tone} />}
       <View className="flex-1">
-        {!!name && (
-          <Text size="caption" colour="muted">
-            {name}
-          </Text>
-        )}
+        <Caption text={name} />
         <Text selectable>{text}</Text>
       </View>
     </View>

@@ -2,6 +2,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { announce } from '@/lib/device/announce';
 import { spoken } from '@/lib/rules/phrases';
+import { Caption } from './Caption';
 import { IconLine } from './IconLine';
 import { Text } from './Text';
 
@@ -15,11 +16,7 @@ type Props = PropsWithChildren<{ label: string; help?: string; error?: string }>
 export const Field = ({ label, help, error, children }: Props): ReactElement => (
   <View className="gap-1.5">
     <Text strong>{label}</Text>
-    {!!help && (
-      <Text size="caption" colour="muted" className="-mt-1">
-        {help}
-      </Text>
-    )}
+    <Caption text={help} className="-mt-1" />
     {children}
     {!!error && <ErrorLine text={error} about={label} />}
   </View>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Caption } from './Caption';
 import { Pills } from './Pill';
 import { Text } from './Text';
 
@@ -12,11 +13,7 @@ export const Headline = ({ pills, title, caption, text }: Props): ReactElement =
     <Text heading={2} size="title" selectable>
       {title}
     </Text>
-    {!!caption && (
-      <Text size="caption" colour="muted">
-        {caption}
-      </Text>
-    )}
+    <Caption text={caption} />
     {!!text && (
       <Text selectable className="mt-2">
         {text}

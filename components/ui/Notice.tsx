@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { Caption } from './Caption';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 import { Tile } from './Tile';
@@ -15,11 +16,7 @@ export const Notice = ({ icon, tone = 'muted', title, help, children }: Props): 
       <Text heading={2} size="subtitle" className="text-center">
         {title}
       </Text>
-      {!!help && (
-        <Text size="caption" colour="muted" className="text-center">
-          {help}
-        </Text>
-      )}
+      <Caption text={help} className="text-center" />
     </View>
     {children && <View className="min-w-48 max-w-full gap-2">{children}</View>}
   </View>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useLayout';
 import { spoken } from '@/lib/rules/phrases';
+import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Pills } from './Pill';
 import { Text } from './Text';
@@ -30,11 +31,7 @@ export function Row({ leading, title, titleLines, caption, pills, trailing, labe
         <Text strong numberOfLines={titleLines}>
           {title}
         </Text>
-        {!!caption && (
-          <Text size="caption" colour="muted">
-            {caption}
-          </Text>
-        )}
+        <Caption text={caption} />
       </View>
       {(hasRoom && trailing) || <Icon name="chevron-right" colour="muted" />}
     </Touch>

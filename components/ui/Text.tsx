@@ -6,6 +6,7 @@ import { textColours, type TextColour } from './tones';
 const sizes = {
   figure: 'text-figure',
   title: 'text-title',
+  cappedTitle: 'text-capped-title',
   subtitle: 'text-subtitle',
   body: 'text-body',
   caption: 'text-caption',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useClock } from '@/hooks/useClock';
 import { capitalised, dotted } from '@/lib/rules/phrases';
 import { momentLabel } from '@/lib/rules/timeLabels';
+import { Caption } from './Caption';
 import { Card } from './Card';
 import { Pill, Pills } from './Pill';
 import { Section } from './Section';
@@ -17,9 +18,7 @@ function TimelineEntry({ at, status, tone, text, signature }: Entry): ReactEleme
     <View accessible className="gap-1 p-3.5">
       <Pills>
         <Pill text={status} fill={tone} />
-        <Text size="caption" colour="muted">
-          {dotted(when, text && signature)}
-        </Text>
+        <Caption text={dotted(when, text && signature)} />
       </Pills>
       {!!text && <Text selectable>{text}</Text>}
     </View>

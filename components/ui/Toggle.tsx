@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { spoken } from '@/lib/rules/phrases';
+import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -18,11 +19,7 @@ export const Toggle = ({ label, help, isOn, onChange, className = '' }: Props): 
   >
     <View className="flex-1">
       <Text strong>{label}</Text>
-      {!!help && (
-        <Text size="caption" colour="muted">
-          {help}
-        </Text>
-      )}
+      <Caption text={help} />
     </View>
     <View className={`w-[50px] rounded-card p-[3px] ${isOn ? 'items-end bg-brand' : 'items-start bg-muted'}`}>
       <View className="h-6 w-6 items-center justify-center rounded-full bg-card">
