@@ -2,17 +2,17 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 const tsx = require('tsx/cjs/api');
 
-const { settings } = tsx.require('./constants/settings.ts', __filename);
 const { settingsTexts } = tsx.require('./constants/texts/settings.ts', __filename);
 const { isSecretKey } = tsx.require('./lib/rules/settings.ts', __filename);
 
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 // Every way of bundling passes through here, so no bundle can hold a secret key.
-if (Object.values(settings).some(isSecretKey)) throw new Error(settingsTexts.problems.secretKey);
+if (settings.some(([, value]) => isSecretKey(value))) throw new Error(settingsTexts.problems.secretKey);
 
 const config = getDefaultConfig(__dirname);
 
 // Settings are inlined into cached modules.
-config.cacheVersion = JSON.stringify(settings);
+config.cacheVersion = JSON.stringify(settings.sort());
 
 // A module runs when it is first used, so the dashboard does not wait for other screens' code.
 config.transformer.getTransformOptions = async () => ({

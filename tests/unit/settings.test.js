@@ -24,7 +24,7 @@ test.each([
 const runNode = (parameters, settings) =>
   spawnSync(process.execPath, parameters, { encoding: 'utf8', env: { ...process.env, ...settings } });
 
-test.each(['SUPABASE_KEY', 'SUPABASE_URL', 'TOWN_NAME'])('nothing is bundled while %s holds a secret key', (name) => {
+test.each(['SUPABASE_KEY', 'TOWN_NAME', 'ANYTHING_ELSE'])('nothing is bundled while %s holds a secret key', (name) => {
   expect(runNode(['metro.config.js'], { [`EXPO_PUBLIC_${name}`]: 'sb_secret_abc' })).toMatchObject({
     status: 1,
     stderr: expect.stringContaining('holds a secret key'),
