@@ -18,7 +18,8 @@ async function startDemoTown(address: string | undefined): Promise<Environment> 
   );
   console.log(`The demo town is at ${url}. Sign in as:`);
   for (const { email, job } of accounts) console.log(`  ${email} (${job})`);
-  console.log(`Sign-in codes arrive in ${local.mailbox}\n`);
+  console.log(`Sign-in codes arrive in ${local.mailbox}`);
+  console.log('To start the demo town afresh, dated from now: npm run demo\n');
   const settings = demoSettings({ url, key: local.key });
   return { ...settings, EXPO_PUBLIC_TOWN_NAME: process.env.EXPO_PUBLIC_TOWN_NAME || settings.EXPO_PUBLIC_TOWN_NAME };
 }
