@@ -15,6 +15,9 @@ import { Touch } from '../ui/Touch';
 // The narrowest screen, at normal text size, on which "Upcoming" fits a quarter of the row.
 const ROOM_FOR_FOUR = 360;
 
+const outline = (isCompact: boolean): string =>
+  `grow gap-1.5 rounded-card border border-line bg-card py-2.5 ${isCompact ? 'min-h-[88px] basis-0 pl-2.5 pr-0.5' : 'min-h-[72px] basis-2/5 px-2.5'}`;
+
 function CountTile({ topic, isCompact }: { topic: Topic; isCompact: boolean }): ReactElement {
   const count = useAppSelector((state) => selectCount(state, topic));
   const { icon, fill } = topicLook[topic];
@@ -23,7 +26,7 @@ function CountTile({ topic, isCompact }: { topic: Topic; isCompact: boolean }): 
     <Touch
       link={links[topic]}
       label={count === null ? dashboardTexts[topic].failed : `${count} ${name}`}
-      className={`grow gap-1.5 rounded-card border border-line bg-card py-2.5 ${isCompact ? 'basis-0 pl-2.5 pr-0.5' : 'basis-2/5 px-2.5'}`}
+      className={outline(isCompact)}
     >
       <View className="flex-row items-center justify-between pr-1.5">
         <Tile icon={icon} fill={topic === 'alerts' && count === 0 ? 'good' : fill} shape="small" />
@@ -40,11 +43,17 @@ function CountTile({ topic, isCompact }: { topic: Topic; isCompact: boolean }): 
 
 export const CountTiles = memo(function CountTiles(): ReactElement {
   const isCompact = useWindowDimensions().width / useTextScale() >= ROOM_FOR_FOUR;
+  // They are filled in one frame after the alerts, which matter more.
+  const isFilled = useAppSelector((state) => state.activity.isFirstScreenUp);
   return (
     <View className="flex-row flex-wrap gap-2">
-      {topics.map((topic) => (
-        <CountTile key={topic} topic={topic} isCompact={isCompact} />
-      ))}
+      {topics.map((topic) =>
+        isFilled ? (
+          <CountTile key={topic} topic={topic} isCompact={isCompact} />
+        ) : (
+          <View key={topic} className={outline(isCompact)} />
+        ),
+      )}
     </View>
   );
 });

@@ -18,7 +18,7 @@ import { Tile } from '../ui/Tile';
 import { AlertsBlock } from './AlertsBlock';
 import { CountTiles } from './CountTiles';
 
-/** By itself, all that the first frame holds: the age of the news, the counts and the alerts. */
+/** By itself, all that the first frame holds: the alerts, and how old they are. */
 export function Dashboard({ lowerBlocks, closing }: { lowerBlocks?: ReactNode; closing?: ReactNode }): ReactElement {
   const dispatch = useAppDispatch();
   const freshness = useAppSelector(selectDashboardFreshness, shallowEqual);

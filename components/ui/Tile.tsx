@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFace } from './Faces';
 import { Icon, type IconName } from './Icon';
 import { fillOf, type Fill } from './tones';
 
@@ -22,7 +23,7 @@ export function Tile({
   const { background, colour } = fillOf(fill);
   return (
     <View className={`items-center justify-center ${shapes[shape].box} ${background}`}>
-      <Icon name={icon} size={shapes[shape].icon} colour={colour} />
+      {useFace('icons') && <Icon name={icon} size={shapes[shape].icon} colour={colour} />}
     </View>
   );
 }
