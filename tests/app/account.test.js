@@ -85,9 +85,12 @@ test.each([
   await see('The lamp is dark all night.');
 });
 
-test('a renewal that is never answered does not hold up the next one', async () => {
+test.each([
+  ['is never answered', faults.hang],
+  ['stalls after its headers', faults.stall],
+])('a renewal that %s does not hold up the next one', async (_name, fault) => {
   await openAppAs(await person());
-  network.spoil('refresh_token', faults.hang, 1);
+  network.spoil('refresh_token', fault, 1);
   await reopenApp({ link: '/reports', meanwhile: () => jest.setSystemTime(inHours(2)) });
   await submitReport();
   await pass(60_000);

@@ -7,6 +7,7 @@ export const faults = {
   cutOff,
   loseReply: (send) => send().then(cutOff),
   hang: () => new Promise(() => {}),
+  stall: async () => Object.assign(Response.json({}), { json: faults.hang, text: faults.hang }),
   serverError: async () => Response.json({ message: 'raw server words' }, { status: 500 }),
   hotspot: async () => new Response('<html>Accept our terms</html>', { headers: { 'content-type': 'text/html' } }),
   rewrite: (change) => async (send) => {

@@ -11,14 +11,16 @@ const SESSION_KEY = 'resident:session';
 /** Longer than a read: mail takes time to hand over, and a code can be used only once. */
 export const AUTH_TIME_LIMIT = 30 * SECOND;
 
-const sessionSafeFetch: typeof fetch = async (input, init) => {
-  // Every later call joins a renewal that is under way, so one that is never answered must end.
-  const response = await withinDeadline((signal) => fetch(input, { ...init, signal }), AUTH_TIME_LIMIT);
-  // The SDK ends the session at any 4xx. A hotspot's error page, or a rate limit, must not sign anyone out.
-  const isVerdict = response.status !== 429 && response.headers.get('content-type')?.includes('json');
-  if (String(input).includes('grant_type=refresh_token') && !isVerdict) throw new Error('No answer from Auth.');
-  return response;
-};
+// Every later call joins a renewal that is under way, so one whose reply stalls must end.
+const sessionSafeFetch: typeof fetch = (input, init) =>
+  withinDeadline(async (signal) => {
+    const response = await fetch(input, { ...init, signal });
+    if (!String(input).includes('grant_type=refresh_token')) return response;
+    const { status, headers } = response;
+    // The SDK ends the session at any 4xx. A hotspot's error page, or a rate limit, must not sign anyone out.
+    if (status === 429 || !headers.get('content-type')?.includes('json')) throw new Error('No answer from Auth.');
+    return new Response(await response.text(), { status, headers });
+  }, AUTH_TIME_LIMIT);
 
 // No refresh timer: the token is renewed whenever a call finds it near its end.
 const createAuth = (storageKey: string, disk: typeof storage): Auth =>
