@@ -21,9 +21,11 @@ export function Tile({
   shape?: keyof typeof shapes;
 }): ReactElement {
   const { background, colour } = fillOf(fill);
+  // The tile keeps its own size, so the first frame need not draw an empty icon.
+  const hasIcons = useFace('icons') !== undefined;
   return (
     <View className={`items-center justify-center ${shapes[shape].box} ${background}`}>
-      {useFace('icons') && <Icon name={icon} size={shapes[shape].icon} colour={colour} />}
+      {hasIcons && <Icon name={icon} size={shapes[shape].icon} colour={colour} />}
     </View>
   );
 }
