@@ -7,11 +7,9 @@ import { useOpenLink } from '@/hooks/useOpenLink';
 import { TabBar } from './navigation/TabBar';
 
 /** The top of the dashboard with no navigator around it. A tap leaves its link for the whole app to take. */
-export function FirstFrame({ isCovered }: { isCovered: boolean }): ReactElement | null {
+export function FirstFrame({ hasTabs, isCovered }: { hasTabs: boolean; isCovered: boolean }): ReactElement | null {
   const openLink = useOpenLink();
-  const [hasTabs, setHasTabs] = useState(false);
   const [isGone, setIsGone] = useState(false);
-  useAfterFrame(() => setHasTabs(true));
   // Native screens can attach a frame after they mount.
   useAfterFrame(() => setIsGone(true), isCovered);
   if (isGone) return null;

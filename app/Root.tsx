@@ -12,19 +12,17 @@ import { Stages } from './Stages';
 // Without starting values the provider draws nothing until it has measured, and a browser has none.
 const unmeasured = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 
-export const Root = ({ store }: { store: AppStore }): ReactElement => (
+export const renderRoot = (store: AppStore): ReactElement => (
   <Provider store={store}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? unmeasured}>
-      <Faces>
-        <StatusBar style="auto" />
-        <Stages />
-      </Faces>
+      <StatusBar style="auto" />
+      <Stages />
     </SafeAreaProvider>
   </Provider>
 );
 
-export const NotSetUp = ({ help }: { help: string }): ReactElement => (
-  <Faces>
+export const renderNotSetUp = (help: string): ReactElement => (
+  <Faces isDue>
     <View className="flex-1 justify-center bg-page p-4">
       <Notice icon="settings" tone="warning" title={settingsTexts.title} help={help} />
     </View>

@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Faces } from '@/components/ui/Faces';
+import { useHasWaited } from '@/hooks/useHasWaited';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { FirstFrame } from './FirstFrame';
 
@@ -26,13 +28,17 @@ function useLaterCode(): Later | undefined {
 export function Stages(): ReactElement {
   const later = useLaterCode();
   const [isCovered, setIsCovered] = useState(false);
+  const isFirstScreenUp = useAppSelector((state) => state.activity.isFirstScreenUp);
+  const hasTimeToSpare = useHasWaited() || isFirstScreenUp;
   // A launch by link goes straight to the whole app.
-  const [hasFirstFrame] = useState(!useAppStore().getState().activity.isFirstScreenUp);
+  const [hasFirstFrame] = useState(!isFirstScreenUp);
 
   return (
-    <View className="flex-1 bg-page">
-      {hasFirstFrame && <FirstFrame isCovered={isCovered} />}
-      {later && <later.WholeApp onReady={() => setIsCovered(true)} />}
-    </View>
+    <Faces isDue={hasTimeToSpare}>
+      <View className="flex-1 bg-page">
+        {hasFirstFrame && <FirstFrame hasTabs={hasTimeToSpare} isCovered={isCovered} />}
+        {later && <later.WholeApp onReady={() => setIsCovered(true)} />}
+      </View>
+    </Faces>
   );
 }

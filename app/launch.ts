@@ -1,25 +1,31 @@
-import { createElement, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { settings } from '@/constants/settings';
 import { settingsTexts } from '@/constants/texts/settings';
-import { wasOpenedByLink } from '@/lib/device/links';
 import { settingsProblem } from '@/lib/rules/settings';
-import { firstScreenShown } from '@/store/activity';
-import { createStore } from '@/store/createStore';
-import { keepFresh } from '@/store/listeners/keepFresh';
-import { keepTime } from '@/store/listeners/keepTime';
+import { takeHeadStart } from '@/store/headStart';
+import { startStore, type RunningStore } from '@/store/startStore';
 import type { Stop } from '@/store/types';
 import { stopAll } from '@/store/watch';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run ahead of the first request
 const views = (): typeof import('./Root') => require('./Root');
 
-/** The store starts before React does, so neither the saved dashboard nor the first request waits for it. */
-export function launch(): { App: ComponentType; stop: Stop } {
+export function launch(): { App: ComponentType; started: Promise<unknown>; stop: Stop } {
   const problem = settingsProblem(settings, __DEV__);
   if (problem)
-    return { App: () => createElement(views().NotSetUp, { help: settingsTexts.problems[problem] }), stop: stopAll() };
+    return {
+      App: () => views().renderNotSetUp(settingsTexts.problems[problem]),
+      started: Promise.resolve(),
+      stop: stopAll(),
+    };
 
-  const store = createStore();
-  if (wasOpenedByLink()) store.dispatch(firstScreenShown());
-  return { App: () => createElement(views().Root, { store }), stop: stopAll(keepFresh(store), keepTime(store)) };
+  const headStart = takeHeadStart();
+  let running: RunningStore | undefined;
+  // React does not wait for a slow disk: if it comes first, it starts the store itself.
+  const start = (): RunningStore => (running ??= startStore(headStart));
+  return {
+    App: () => views().renderRoot(start().store),
+    started: headStart.taken.then(start),
+    stop: () => start().stop(),
+  };
 }

@@ -1,17 +1,18 @@
 import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { launchSlices } from './launchSlices';
+import type { Disk, ReadAhead } from './persistence/persisted';
 import { ReplyOrder } from './reads/ReplyOrder';
 import type { AppStore, RootState, Services } from './types';
 
-export function createStore(): AppStore {
-  const failedWrites = new Set<string>();
-  const slices = launchSlices(failedWrites);
+export function createStore(readAhead: ReadAhead): AppStore {
+  const disk: Disk = { readAhead, failedWrites: new Set() };
+  const slices = launchSlices(disk);
 
   const services: Services = {
     flights: new Map(),
     replyOrder: new ReplyOrder(),
-    saveNow: () => persistor.flush().then(() => failedWrites),
+    saveNow: () => persistor.flush().then(() => disk.failedWrites),
     until: (condition) =>
       new Promise((resolve) => {
         const stop = store.subscribe(check);
@@ -37,7 +38,7 @@ export function createStore(): AppStore {
     ...store,
     saveNow: services.saveNow,
     addSlices(more) {
-      store.replaceReducer(combineReducers(Object.assign(slices, { ...more(failedWrites), ...slices })));
+      store.replaceReducer(combineReducers(Object.assign(slices, { ...more(disk), ...slices })));
       persistor.persist();
     },
   };

@@ -4,21 +4,21 @@ import { accountFormat, accountSlice } from './account/slice';
 import { bodiesFormat, declarationSlice, newsBodiesSlice } from './content/bodies';
 import { results } from './content/results';
 import { outboxFormat, outboxSlice } from './outbox/slice';
-import { persisted } from './persistence/persisted';
+import { persisted, type Disk } from './persistence/persisted';
 import { pushFormat, pushSlice } from './push/slice';
 import type { LaterState } from './state';
 import { toastsSlice } from './toasts';
 
-export const laterSlices = (failedWrites: Set<string>): ReducersMapObject<LaterState> => ({
-  results: persisted(results, results.format, failedWrites),
-  newsBodies: persisted(newsBodiesSlice, bodiesFormat, failedWrites),
-  declaration: persisted(declarationSlice, bodiesFormat, failedWrites),
-  account: persisted(accountSlice, accountFormat, failedWrites),
-  outbox: persisted(outboxSlice, outboxFormat, failedWrites),
-  push: persisted(pushSlice, pushFormat, failedWrites),
-  reports: persisted(reports, reports.format, failedWrites),
-  responses: persisted(responses, responses.format, failedWrites),
-  staffItems: persisted(staffItems, staffItems.format, failedWrites),
+export const laterSlices = (disk: Disk): ReducersMapObject<LaterState> => ({
+  results: persisted(results, results.format, disk),
+  newsBodies: persisted(newsBodiesSlice, bodiesFormat, disk),
+  declaration: persisted(declarationSlice, bodiesFormat, disk),
+  account: persisted(accountSlice, accountFormat, disk),
+  outbox: persisted(outboxSlice, outboxFormat, disk),
+  push: persisted(pushSlice, pushFormat, disk),
+  reports: persisted(reports, reports.format, disk),
+  responses: persisted(responses, responses.format, disk),
+  staffItems: persisted(staffItems, staffItems.format, disk),
   toasts: toastsSlice.reducer,
   inbox: inbox.reducer,
   editables: editables.reducer,

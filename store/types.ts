@@ -1,4 +1,5 @@
 import type { ReducersMapObject, Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Disk } from './persistence/persisted';
 import type { ReplyOrder } from './reads/ReplyOrder';
 import type { LaterState, RootState } from './state';
 
@@ -20,6 +21,6 @@ export type AppStore = Store<RootState> & {
   dispatch: AppDispatch;
   saveNow: Services['saveNow'];
   /** Safe to repeat: a slice that is already there stays as it is. */
-  addSlices: (slices: (failedWrites: Set<string>) => ReducersMapObject<LaterState>) => void;
+  addSlices: (slices: (disk: Disk) => ReducersMapObject<LaterState>) => void;
 };
 export type Stop = () => void;

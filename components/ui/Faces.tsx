@@ -1,6 +1,5 @@
-import { createContext, use, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
-import { useAfterFrame } from '@/hooks/useAfterFrame';
 import type { FaceStyles } from '@/lib/device/fontFiles';
 import { loadFaces } from '@/lib/device/fonts';
 
@@ -10,9 +9,11 @@ const systemFaces: FaceStyles = { strong: { fontWeight: '600' } };
 const FacesContext = createContext(systemFaces);
 
 /** Nothing waits for the fonts: text is set in the system's until they are there. */
-export function Faces({ children }: PropsWithChildren): ReactElement {
+export function Faces({ isDue, children }: PropsWithChildren<{ isDue: boolean }>): ReactElement {
   const [faces, setFaces] = useState(systemFaces);
-  useAfterFrame(() => loadFaces().then(setFaces, console.warn));
+  useEffect(() => {
+    if (isDue) loadFaces().then(setFaces, console.warn);
+  }, [isDue]);
   return <FacesContext value={faces}>{children}</FacesContext>;
 }
 

@@ -1,27 +1,34 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
+import { useHasWaited } from '@/hooks/useHasWaited';
 import { useIsMotionWelcome } from '@/hooks/useIsMotionWelcome';
 
-export function Placeholder(): ReactElement {
+function Pulsing({ children }: PropsWithChildren): ReactElement {
   const [opacity] = useState(() => new Animated.Value(1));
   const isMotionWelcome = useIsMotionWelcome();
 
   useEffect(() => {
     if (!isMotionWelcome) return;
-    const fadeTo = (toValue: number, delay: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, { toValue, delay, duration: 600, useNativeDriver: Platform.OS !== 'web' });
-    // It rests first, so a quick reply finds the processor free.
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.45, 500), fadeTo(1, 0)]));
+    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
+      Animated.timing(opacity, { toValue, duration: 800, useNativeDriver: Platform.OS !== 'web' });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
     pulse.start();
     return () => pulse.stop();
   }, [isMotionWelcome, opacity]);
 
+  return <Animated.View style={{ opacity }}>{children}</Animated.View>;
+}
+
+export function Placeholder(): ReactElement {
+  const Motion = useHasWaited() ? Pulsing : Fragment;
   return (
-    <Animated.View accessible role="progressbar" aria-label={commonTexts.loading} style={{ opacity, gap: 12 }}>
-      <View className="h-20 rounded-card bg-field" />
-      <View className="h-32 rounded-card bg-field" />
-      <View className="h-20 rounded-card bg-field" />
-    </Animated.View>
+    <View accessible role="progressbar" aria-label={commonTexts.loading}>
+      <Motion>
+        <View className="h-20 rounded-card bg-field" />
+        <View className="my-3 h-32 rounded-card bg-field" />
+        <View className="h-20 rounded-card bg-field" />
+      </Motion>
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import type { PushPayload } from '@/lib/rules/push/payload';
 import type { Topic } from '@/lib/rules/topics';
 import { newId } from './ids';
 import { askToShowBanners } from './notifications';
-import { storage } from './storage';
+import { storage, storageKey } from './storage';
 
 type Handler = (payload: PushPayload) => void;
 
@@ -14,7 +14,7 @@ type PushService = {
   onReceive: (handler: Handler) => () => void;
 };
 
-const TOKEN_KEY = 'resident:device';
+const TOKEN_KEY = storageKey('device');
 const handlers = new Set<Handler>();
 let subscribed: Topic[] = [];
 

@@ -1,4 +1,5 @@
-import { fetchDashboard, type DashboardContent, type DashboardReply } from '@/lib/queries/dashboard';
+import { checkedDashboard, type DashboardContent, type DashboardReply } from '@/lib/queries/dashboardReply';
+import { askForDashboard } from '@/lib/queries/dashboardRequest';
 import { currentAlerts, justResolvedAlerts } from '@/lib/rules/alerts/listings';
 import { countNow } from '@/lib/rules/dashboard/summary';
 import { longRunningEvents, startingEvents, upcomingEvents } from '@/lib/rules/events/listings';
@@ -100,13 +101,13 @@ function selectKnownHash(state: RootState): string | null {
   return topics.every((topic) => state[topic].summary?.hash === hash) ? hash : null;
 }
 
-export const dashboardRead: Read<Reply> = {
+export const dashboardReadBy = (ask: typeof askForDashboard): Read<Reply> => ({
   key: 'dashboard',
-  // With nothing saved, the request leaves before React starts. Saved alerts are drawn before the SDK is loaded.
+  // Saved alerts are drawn before the SDK is loaded.
   isReady: (state) => selectIsDashboardRestored(state) && (state.activity.isFirstScreenUp || !state.alerts.summary),
   fetch: async (state) => {
     const knownHash = selectKnownHash(state);
-    const reply = await fetchDashboard(knownHash);
+    const reply = checkedDashboard(await ask(knownHash), knownHash);
     if ('hash' in reply && topics.every((topic) => !reply[topic])) throw new Failure('server');
     return { ...reply, knownHash };
   },
@@ -114,7 +115,9 @@ export const dashboardRead: Read<Reply> = {
     dispatch(firstContentArrived(reply.serverTime));
     for (const topic of topics) dispatch(blocks[topic].take(reply));
   },
-};
+});
+
+export const dashboardRead = dashboardReadBy(askForDashboard);
 
 /** Null until the server has said. */
 export const selectCount = (state: RootState, topic: Topic): number | null => blocks[topic].selectCount(state);

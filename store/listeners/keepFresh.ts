@@ -3,12 +3,12 @@ import { watchConnection } from '@/lib/device/network';
 import { refreshDelay } from '@/lib/rules/freshness';
 import { connectionReported, foregroundChanged, wokeUp } from '../activity';
 import { dashboardRead } from '../content/dashboard';
-import { load, loadOnWaking } from '../reads/load';
+import { load, loadOnWaking, type Read } from '../reads/load';
 import type { AppStore, Stop } from '../types';
 import { stopAll, watch } from '../watch';
 
 /** Refreshes the dashboard at launch, on foreground and reconnect, and every minute or so. Never in the background. */
-export function keepFresh(store: AppStore): Stop {
+export function keepFresh(store: AppStore, firstRead: Read): Stop {
   const { dispatch, getState } = store;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -36,7 +36,7 @@ export function keepFresh(store: AppStore): Stop {
   }
 
   dispatch(foregroundChanged(isInForeground()));
-  if (isInForeground()) void dispatch(load(dashboardRead));
+  if (isInForeground()) void dispatch(load(firstRead));
 
   return stopAll(
     watchForeground(onForeground),

@@ -2,7 +2,7 @@ import type { Reducer } from '@reduxjs/toolkit';
 import { persistReducer, type PersistConfig } from 'redux-persist';
 import * as v from 'valibot';
 import { SECOND } from '@/constants/durations';
-import { storage } from '@/lib/device/storage';
+import { storage, storageKey } from '@/lib/device/storage';
 
 /** What a slice keeps on the phone. */
 export type SavedFormat<State> = {
@@ -12,6 +12,11 @@ export type SavedFormat<State> = {
   schema: v.GenericSchema<unknown, Partial<State>>;
   pick?: (state: State) => unknown;
 };
+
+/** By slice: reads of caches that began before there was a store. */
+export type ReadAhead = ReadonlyMap<string, Promise<string | null>>;
+
+export type Disk = { readAhead: ReadAhead; failedWrites: Set<string> };
 
 // After a failed read redux-persist would write empty state over the record, so the read must not fail.
 async function readPatiently(key: string, pause = SECOND / 4): Promise<string | null> {
@@ -26,13 +31,13 @@ async function readPatiently(key: string, pause = SECOND / 4): Promise<string | 
 export function persisted<State>(
   { name, reducer }: { name: string; reducer: Reducer<State> },
   { version, kind, schema, pick = (state) => state }: SavedFormat<State>,
-  failedWrites: Set<string>,
+  { readAhead, failedWrites }: Disk,
 ): Reducer<State> {
   let storedText: string | null = null;
   let writing = Promise.resolve();
 
   async function getItem(key: string): Promise<Partial<State> | undefined> {
-    storedText = await (kind === 'record' ? readPatiently(key) : storage.read(key));
+    storedText = await (kind === 'record' ? readPatiently(key) : (readAhead.get(name) ?? storage.read(key)));
     if (storedText === null) return undefined;
     const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), data: schema }));
     const result = v.safeParse(envelope, storedText);
@@ -55,8 +60,8 @@ export function persisted<State>(
   }
 
   const config: PersistConfig<State> & { deserialize: false } = {
-    key: name,
-    keyPrefix: 'resident:',
+    key: storageKey(name),
+    keyPrefix: '',
     storage: { getItem, setItem, removeItem: storage.remove },
     serialize: false,
     deserialize: false,

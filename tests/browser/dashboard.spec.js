@@ -90,7 +90,9 @@ for (const [reducedMotion, pulses] of [
     await openDashboard(page);
     const opacities = new Set();
     for (let look = 0; look < 15; look += 1) {
-      opacities.add(await page.getByRole('progressbar').evaluate(({ style }) => style.opacity));
+      opacities.add(
+        await page.getByRole('progressbar').evaluate(({ firstChild }) => getComputedStyle(firstChild).opacity),
+      );
       await page.waitForTimeout(100);
     }
     expect(opacities.size > 1).toBe(pulses);

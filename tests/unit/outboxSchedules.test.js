@@ -32,7 +32,7 @@ const steps = {
       await pause(outboxRead === 'slow' ? 6000 : 5);
       if (throwsLeft-- > 0) throw new Error('I/O');
     };
-    store = createStore();
+    store = createStore(new Map());
     store.addSlices(laterSlices);
     steps.connect(phone.isConnected);
     await steps.wait(0);

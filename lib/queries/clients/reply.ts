@@ -3,7 +3,7 @@ import camelize from 'camelize-ts';
 import * as v from 'valibot';
 import { Failure } from '@/lib/rules/failure';
 
-type Answer = { data: unknown; error: { code?: string; hint?: string | null } | null; status: number };
+export type Answer = { data: unknown; error: { code?: string; hint?: string | null } | null; status: number };
 
 export type Query = (client: SupabaseClient) => { abortSignal: (signal: AbortSignal) => PromiseLike<Answer> };
 

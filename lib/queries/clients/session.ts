@@ -1,12 +1,12 @@
 import { createClient, type Session, type SupabaseClient } from '@supabase/supabase-js';
 import { SECOND } from '@/constants/durations';
 import { settings } from '@/constants/settings';
-import { storage } from '@/lib/device/storage';
+import { storage, storageKey } from '@/lib/device/storage';
 import { withinDeadline } from './deadline';
 
 type Auth = SupabaseClient['auth'];
 
-const SESSION_KEY = 'resident:session';
+const SESSION_KEY = storageKey('session');
 
 /** Longer than a read: mail takes time to hand over, and a code can be used only once. */
 export const AUTH_TIME_LIMIT = 30 * SECOND;

@@ -5,7 +5,7 @@ import type { Page } from '@/lib/rules/listing';
 import { newsItemSchema } from '@/lib/rules/news/newsItem';
 import { surveySchema } from '@/lib/rules/surveys/survey';
 import { instant } from '@/lib/rules/values';
-import { askPublic } from './clients/publicClient';
+import { checkedReply, type Answer } from './clients/reply';
 import { rawPage, readPage } from './pages';
 
 const pageOf = <Item>(schema: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, Page<Item>> =>
@@ -34,7 +34,5 @@ const unchanged = v.strictObject({ serverTime: instant });
 export type DashboardContent = v.InferOutput<typeof content>;
 export type DashboardReply = DashboardContent | v.InferOutput<typeof unchanged>;
 
-export const fetchDashboard = (knownHash: string | null): Promise<DashboardReply> =>
-  askPublic<DashboardReply>(knownHash ? v.union([unchanged, content]) : content, (client) =>
-    client.rpc('dashboard', knownHash ? { known_hash: knownHash } : {}),
-  );
+export const checkedDashboard = (answer: Answer, knownHash: string | null): DashboardReply =>
+  checkedReply<DashboardReply>(knownHash ? v.union([unchanged, content]) : content, answer);
