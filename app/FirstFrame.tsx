@@ -6,7 +6,7 @@ import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { TabBar } from './navigation/TabBar';
 
-/** The top of the dashboard with no navigator around it. A tap leaves its link for the whole app to take. */
+/** The dashboard with no navigator around it. A tap leaves its link for the whole app to take. */
 export function FirstFrame({ hasTabs, isCovered }: { hasTabs: boolean; isCovered: boolean }): ReactElement | null {
   const openLink = useOpenLink();
   const [isGone, setIsGone] = useState(false);

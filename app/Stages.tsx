@@ -1,19 +1,20 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Faces } from '@/components/ui/Faces';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useHasWaited } from '@/hooks/useHasWaited';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { FirstFrame } from './FirstFrame';
 
 type Later = typeof import('./WholeApp');
 
-function useLaterCode(): Later | undefined {
+function useLaterCode(isFirstScreenUp: boolean): Later | undefined {
   const store = useAppStore();
   const [later, setLater] = useState<Later>();
+  const [isDue, setIsDue] = useState(isFirstScreenUp);
+  useAfterFrame(() => setIsDue(true), isFirstScreenUp);
   // On the web this is a download, which a reconnect or a tap tries again.
-  const attempt = useAppSelector(
-    ({ activity }) => !later && activity.isFirstScreenUp && `${activity.wakeUps} ${activity.pendingLink}`,
-  );
+  const attempt = useAppSelector(({ activity }) => !later && isDue && `${activity.wakeUps} ${activity.pendingLink}`);
   useEffect(() => {
     if (!attempt) return;
     import('./WholeApp').then((code) => {
@@ -24,11 +25,11 @@ function useLaterCode(): Later | undefined {
   return later;
 }
 
-/** The alerts are drawn first, so they wait for no other code. The whole app then mounts on top of them. */
+/** The dashboard is drawn first, so it waits for no other code. The whole app then mounts on top of it. */
 export function Stages(): ReactElement {
-  const later = useLaterCode();
-  const [isCovered, setIsCovered] = useState(false);
   const isFirstScreenUp = useAppSelector((state) => state.activity.isFirstScreenUp);
+  const later = useLaterCode(isFirstScreenUp);
+  const [isCovered, setIsCovered] = useState(false);
   const hasTimeToSpare = useHasWaited() || isFirstScreenUp;
   // A launch by link goes straight to the whole app.
   const [hasFirstFrame] = useState(!isFirstScreenUp);

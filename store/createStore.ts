@@ -3,11 +3,12 @@ import { persistStore } from 'redux-persist';
 import { launchSlices } from './launchSlices';
 import type { Disk, ReadAhead } from './persistence/persisted';
 import { ReplyOrder } from './reads/ReplyOrder';
+import { selectAlertsHadTheirTurn } from './state';
 import type { AppStore, RootState, Services } from './types';
 
 export function createStore(readAhead: ReadAhead): AppStore {
   const disk: Disk = { readAhead, failedWrites: new Set() };
-  const slices = launchSlices(disk);
+  const slices = launchSlices(disk, () => services.until(selectAlertsHadTheirTurn));
 
   const services: Services = {
     flights: new Map(),

@@ -13,7 +13,7 @@ import type { PushState } from './push/slice';
 import type { RequestsState } from './reads/requests';
 import type { ToastMessage } from './toasts';
 
-/** What the first frame needs. */
+/** What the dashboard needs. */
 export type LaunchState = ContentState & {
   activity: ActivityState;
   requests: RequestsState;
@@ -21,7 +21,7 @@ export type LaunchState = ContentState & {
   seen: SeenState;
 };
 
-/** Joins the store with the rest of the app, which is the only code that reads it. */
+/** Joins the store with the rest of the app. */
 export type LaterState = PrivateState & {
   toasts: ToastMessage[];
   results: CollectionState<Results>;
@@ -34,8 +34,15 @@ export type LaterState = PrivateState & {
 
 export type RootState = LaunchState & LaterState;
 
+export const selectAreAlertsRestored = (state: RootState): boolean =>
+  [state.clock, state.alerts, state.seen].every(isRestored);
+
+/** The saved alerts are on screen, or there are none. Any other work at launch waits for this. */
+export const selectAlertsHadTheirTurn = (state: RootState): boolean =>
+  selectAreAlertsRestored(state) && (state.activity.isFirstScreenUp || !state.alerts.summary);
+
 export const selectIsDashboardRestored = (state: RootState): boolean =>
-  [state.clock, state.alerts, state.events, state.news, state.surveys, state.seen].every(isRestored);
+  selectAreAlertsRestored(state) && [state.events, state.news, state.surveys].every(isRestored);
 
 export const selectAreCachesRestored = (state: RootState): boolean =>
   selectIsDashboardRestored(state) &&

@@ -22,6 +22,9 @@ import { ResolvedLines } from './ResolvedLines';
 
 const texts = dashboardTexts.alerts;
 
+// About a screenful, so the first frame costs the same however many alerts there are.
+const DRAWN_FIRST = 3;
+
 function NoAlerts(): ReactElement {
   const { text, isCertain } = useNoAlertsLine(useAppSelector(selectDashboardFreshness, shallowEqual));
   return isCertain ? <Fact icon="check-circle" tone="good" text={text} /> : <Fact icon="clock" text={text} />;
@@ -35,13 +38,13 @@ const LastRow = (props: Action & { label: string; 'aria-expanded'?: boolean }): 
   </Touch>
 );
 
-export const AlertsBlock = memo(function AlertsBlock(): ReactElement {
+export const AlertsBlock = memo(function AlertsBlock({ isWhole }: { isWhole: boolean }): ReactElement {
   const [isUnfolded, setIsUnfolded] = useState(false);
   const ranked = useSaved(alerts, (saved, now) => rankAlerts(listed(currentAlerts, saved, now), now));
   const notHeld = useAppSelector((state) => selectCount(state, 'alerts') ?? 0) - ranked.length;
-  const { critical, others, folded } = foldAlerts(ranked);
+  const { critical, others, folded } = foldAlerts(isWhole ? ranked : ranked.slice(0, DRAWN_FIRST));
   const rows = isUnfolded ? [...others, ...folded] : others;
-  useShownAlerts([...critical, ...rows]);
+  useShownAlerts(isWhole ? [...critical, ...rows] : []);
 
   return (
     <Block topic="alerts" isEmpty={ranked.length === 0} emptyLine={<NoAlerts />}>

@@ -41,10 +41,8 @@ function CountTile({ topic, isCompact }: { topic: Topic; isCompact: boolean }): 
   );
 }
 
-export const CountTiles = memo(function CountTiles(): ReactElement {
+export const CountTiles = memo(function CountTiles({ isFilled }: { isFilled: boolean }): ReactElement {
   const isCompact = useWindowDimensions().width / useTextScale() >= ROOM_FOR_FOUR;
-  // They are filled in one frame after the alerts, which matter more.
-  const isFilled = useAppSelector((state) => state.activity.isFirstScreenUp);
   return (
     <View className="flex-row flex-wrap gap-2">
       {topics.map((topic) =>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { settings } from '@/constants/settings';
 import { dashboardTexts } from '@/constants/texts/dashboard';
@@ -11,18 +11,23 @@ import { weekdayAndDate } from '@/lib/rules/timeLabels';
 import { firstScreenShown } from '@/store/activity';
 import { dashboardRead, selectDashboardFreshness } from '@/store/content/dashboard';
 import { load } from '@/store/reads/load';
+import { selectIsDashboardRestored } from '@/store/state';
 import { LoadState } from '../ui/LoadState';
 import { Page } from '../ui/Page';
 import { Scroll } from '../ui/Scroll';
 import { Tile } from '../ui/Tile';
 import { AlertsBlock } from './AlertsBlock';
 import { CountTiles } from './CountTiles';
+import { EventsBlock } from './EventsBlock';
+import { NewsBlock } from './NewsBlock';
+import { SurveysBlock } from './SurveysBlock';
 
-/** By itself, all that the first frame holds: the alerts, and how old they are. */
-export function Dashboard({ lowerBlocks, closing }: { lowerBlocks?: ReactNode; closing?: ReactNode }): ReactElement {
+/** The first frame holds the alerts, and how old they are. The next one holds the rest. */
+export function Dashboard({ children }: PropsWithChildren): ReactElement {
   const dispatch = useAppDispatch();
   const freshness = useAppSelector(selectDashboardFreshness, shallowEqual);
   const isLargeText = useIsLargeText();
+  const isWhole = useAppSelector((state) => state.activity.isFirstScreenUp && selectIsDashboardRestored(state));
   const hasContent = freshness.checkedAt !== null;
   const refresh = (): Promise<boolean> => dispatch(load(dashboardRead));
   useAfterFrame(() => dispatch(firstScreenShown()), hasContent || freshness.problem !== null);
@@ -42,13 +47,19 @@ export function Dashboard({ lowerBlocks, closing }: { lowerBlocks?: ReactNode; c
         />
         {hasContent && (
           <>
-            {!isLargeText && <CountTiles />}
-            <AlertsBlock />
-            {isLargeText && <CountTiles />}
-            {lowerBlocks}
+            {!isLargeText && <CountTiles isFilled={isWhole} />}
+            <AlertsBlock isWhole={isWhole} />
+            {isLargeText && <CountTiles isFilled={isWhole} />}
+            {isWhole && (
+              <>
+                <EventsBlock />
+                <NewsBlock />
+                <SurveysBlock />
+              </>
+            )}
           </>
         )}
-        {closing}
+        {children}
       </Scroll>
     </Page>
   );

@@ -13,7 +13,7 @@ import type { Identified } from '@/lib/rules/values';
 import { selectNow } from '../clock';
 import type { Collection } from '../collections/createCollection';
 import { selectProblem, type Read } from '../reads/load';
-import { selectIsDashboardRestored } from '../state';
+import { selectAlertsHadTheirTurn, selectAreAlertsRestored, selectIsDashboardRestored } from '../state';
 import type { RootState, Thunk } from '../types';
 import { alerts, events, news, surveys } from './collections';
 import { firstContentArrived } from './seen';
@@ -104,7 +104,7 @@ function selectKnownHash(state: RootState): string | null {
 export const dashboardReadBy = (ask: typeof askForDashboard): Read<Reply> => ({
   key: 'dashboard',
   // Saved alerts are drawn before the SDK is loaded.
-  isReady: (state) => selectIsDashboardRestored(state) && (state.activity.isFirstScreenUp || !state.alerts.summary),
+  isReady: (state) => selectIsDashboardRestored(state) && selectAlertsHadTheirTurn(state),
   fetch: async (state) => {
     const knownHash = selectKnownHash(state);
     const reply = checkedDashboard(await ask(knownHash), knownHash);
@@ -124,7 +124,7 @@ export const selectCount = (state: RootState, topic: Topic): number | null => bl
 
 /** The dashboard is as old as its oldest block. Blocks differ in age only when a reply spoiled one. */
 export function selectDashboardFreshness(state: RootState): Freshness {
-  if (!selectIsDashboardRestored(state)) return { checkedAt: null, problem: null };
+  if (!selectAreAlertsRestored(state)) return { checkedAt: null, problem: null };
   const times = topics.flatMap((topic) => state[topic].summary?.checkedAt ?? []);
   const hashes = new Set(topics.flatMap((topic) => state[topic].summary?.hash ?? []));
   return {

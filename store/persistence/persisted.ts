@@ -32,6 +32,7 @@ export function persisted<State>(
   { name, reducer }: { name: string; reducer: Reducer<State> },
   { version, kind, schema, pick = (state) => state }: SavedFormat<State>,
   { readAhead, failedWrites }: Disk,
+  awaitTurn?: () => Promise<void>,
 ): Reducer<State> {
   let storedText: string | null = null;
   let writing = Promise.resolve();
@@ -39,6 +40,7 @@ export function persisted<State>(
   async function getItem(key: string): Promise<Partial<State> | undefined> {
     storedText = await (kind === 'record' ? readPatiently(key) : (readAhead.get(name) ?? storage.read(key)));
     if (storedText === null) return undefined;
+    await awaitTurn?.();
     const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), data: schema }));
     const result = v.safeParse(envelope, storedText);
     if (result.success) return result.output.data;
