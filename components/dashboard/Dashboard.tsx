@@ -22,15 +22,27 @@ import { EventsBlock } from './EventsBlock';
 import { NewsBlock } from './NewsBlock';
 import { SurveysBlock } from './SurveysBlock';
 
+// Apart from the page, since every refresh changes the time and nothing else need be drawn again.
+function Status({ refresh }: { refresh: () => Promise<boolean> }): ReactElement {
+  const dispatch = useAppDispatch();
+  const freshness = useAppSelector(selectDashboardFreshness, shallowEqual);
+  useAfterFrame(() => dispatch(firstScreenShown()), freshness.checkedAt !== null || freshness.problem !== null);
+  return (
+    <LoadState
+      of={{ ...freshness, refresh }}
+      failedTitle={dashboardTexts.alerts.failed}
+      offlineHelp={dashboardTexts.offlineHelp}
+    />
+  );
+}
+
 /** The first frame holds the alerts, and how old they are. The next one holds the rest. */
 export function Dashboard({ children }: PropsWithChildren): ReactElement {
   const dispatch = useAppDispatch();
-  const freshness = useAppSelector(selectDashboardFreshness, shallowEqual);
   const isLargeText = useIsLargeText();
   const isWhole = useAppSelector((state) => state.activity.isFirstScreenUp && selectIsDashboardRestored(state));
-  const hasContent = freshness.checkedAt !== null;
+  const hasContent = useAppSelector((state) => selectDashboardFreshness(state).checkedAt !== null);
   const refresh = (): Promise<boolean> => dispatch(load(dashboardRead));
-  useAfterFrame(() => dispatch(firstScreenShown()), hasContent || freshness.problem !== null);
 
   return (
     <Page
@@ -40,11 +52,7 @@ export function Dashboard({ children }: PropsWithChildren): ReactElement {
       onRefresh={refresh}
     >
       <Scroll onRefresh={refresh} keepsPlace={hasContent}>
-        <LoadState
-          of={{ ...freshness, refresh }}
-          failedTitle={dashboardTexts.alerts.failed}
-          offlineHelp={dashboardTexts.offlineHelp}
-        />
+        <Status refresh={refresh} />
         {hasContent && (
           <>
             {!isLargeText && <CountTiles isFilled={isWhole} />}
