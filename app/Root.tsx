@@ -9,7 +9,7 @@ import { SafeArea } from '@/lib/device/SafeArea';
 import type { AppStore } from '@/store/types';
 import { Stages } from './Stages';
 
-export const renderRoot = (store: AppStore): ReactElement => (
+export const Root = ({ store }: { store: AppStore }): ReactElement => (
   <Provider store={store}>
     <SafeArea>
       <StatusBar style="auto" />
@@ -18,7 +18,7 @@ export const renderRoot = (store: AppStore): ReactElement => (
   </Provider>
 );
 
-export const renderNotSetUp = (help: string): ReactElement => (
+export const NotSetUp = ({ help }: { help: string }): ReactElement => (
   <Faces isDue>
     <View className="flex-1 justify-center bg-page p-4">
       <Notice icon="settings" tone="warning" title={settingsTexts.title} help={help} />

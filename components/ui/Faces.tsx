@@ -1,10 +1,10 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import type { FaceStyles } from '@/lib/device/fontFiles';
 import { loadFaces } from '@/lib/device/fonts';
 
 // Icons have no stand-in.
-const systemFaces: FaceStyles = { strong: { fontWeight: '600' } };
+const systemFaces: FaceStyles = StyleSheet.create({ strong: { fontWeight: '600' } });
 
 const FacesContext = createContext(systemFaces);
 

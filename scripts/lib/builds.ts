@@ -3,19 +3,11 @@ import { expoEnvironment, run, type Environment } from './commands';
 
 export const ANDROID_BUDGET = 5_000_000;
 
-// Web only: on phones, tree shaking silently drops NativeWind's styles.
-const treeShaking = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
-
 // A colour variable that no source file spells out, so only the compiled style sheet can hold it.
 const COMPILED_STYLE = '--critical-wash';
 
 export const buildWeb = (folder: string, settings: Environment = {}, project = '.'): Promise<void> =>
-  run(
-    'expo',
-    ['export', '-p', 'web', '--output-dir', folder],
-    { ...expoEnvironment, ...treeShaking, ...settings },
-    project,
-  );
+  run('expo', ['export', '-p', 'web', '--output-dir', folder], { ...expoEnvironment, ...settings }, project);
 
 /** Returns each platform's bytes: Hermes bytecode plus assets. */
 export async function buildNative(folder: string, settings: Environment = {}): Promise<Record<string, number>> {

@@ -21,18 +21,22 @@ export type PrivateState = {
 const emptiedBy = [privateDataWiped.type];
 const staffOnly = [...emptiedBy, staffDataWiped.type];
 
-export const reports = createSavedCollection('reports', { schema: reportSchema, keptLists: [myReports], emptiedBy });
-export const responses = createSavedCollection('responses', {
-  schema: responseSchema,
-  keptLists: [myResponses],
+export const reports = createSavedCollection(
+  'reports',
+  () => ({ schema: reportSchema, keptLists: [myReports] }),
   emptiedBy,
-});
+);
+export const responses = createSavedCollection(
+  'responses',
+  () => ({ schema: responseSchema, keptLists: [myResponses] }),
+  emptiedBy,
+);
 
-export const staffItems = createSavedCollection('staffItems', {
-  schema: staffItemSchema,
-  keptLists: topics.map(staffListing),
-  emptiedBy: staffOnly,
-});
+export const staffItems = createSavedCollection(
+  'staffItems',
+  () => ({ schema: staffItemSchema, keptLists: topics.map(staffListing) }),
+  staffOnly,
+);
 
 // Other people's data, and unpublished text, is held in memory only.
 export const inbox = createCollection<Report>('inbox', staffOnly);

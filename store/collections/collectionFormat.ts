@@ -14,21 +14,26 @@ export type CollectionOptions<Item> = {
   keptLists: Listing<Item>[];
 };
 
-export const collectionFormat = <Item extends Identified>({
-  schema,
-  keptLists,
-}: CollectionOptions<Item>): SavedFormat<CollectionState<Item>> => ({
+/** The options are a function, so a topic's rules are not loaded until its items are read or written. */
+export const collectionFormat = <Item extends Identified>(
+  options: () => CollectionOptions<Item>,
+): SavedFormat<CollectionState<Item>> => ({
   version: 1,
   kind: 'cache',
   schema: v.object({
-    items: v.record(v.string(), schema),
+    items: v.record(
+      v.string(),
+      v.lazy(() => options().schema),
+    ),
     checkedAt: v.record(v.string(), v.number()),
     summary: v.nullable(summarySchema),
   }),
   pick: ({ items, checkedAt, summary }) => {
     const lastCheck = Object.values(checkedAt).reduce((latest, time) => Math.max(latest, time), 0);
     const onDashboard = summary?.ids.flatMap((id) => items[id] ?? []) ?? [];
-    const inLists = keptLists.flatMap((list) => listed(list, Object.values(items), lastCheck).slice(0, KEPT_PER_LIST));
+    const inLists = options().keptLists.flatMap((list) =>
+      listed(list, Object.values(items), lastCheck).slice(0, KEPT_PER_LIST),
+    );
     const kept = Object.fromEntries(
       withinStorageBudget([...new Set([...onDashboard, ...inLists])]).map((item) => [item.id, item]),
     );

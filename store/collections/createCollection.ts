@@ -39,8 +39,9 @@ export function createCollection<Item extends Identified>(name: string, emptiedB
 
 export const createSavedCollection = <Item extends Identified>(
   name: string,
-  options: CollectionOptions<Item> & { emptiedBy?: string[] },
+  options: () => CollectionOptions<Item>,
+  emptiedBy?: string[],
 ): Collection<Item> & { format: SavedFormat<CollectionState<Item>> } => ({
-  ...createCollection<Item>(name, options.emptiedBy),
+  ...createCollection<Item>(name, emptiedBy),
   format: collectionFormat(options),
 });

@@ -16,16 +16,16 @@ export type ContentState = {
   surveys: CollectionState<Survey>;
 };
 
-export const alerts = createSavedCollection('alerts', {
+export const alerts = createSavedCollection('alerts', () => ({
   schema: alertSchema,
   keptLists: [currentAlerts, resolvedAlerts],
-});
-export const events = createSavedCollection('events', {
+}));
+export const events = createSavedCollection('events', () => ({
   schema: eventSchema,
   keptLists: [upcomingEvents, pastEvents],
-});
-export const news = createSavedCollection('news', { schema: newsItemSchema, keptLists: [allNews] });
-export const surveys = createSavedCollection('surveys', {
+}));
+export const news = createSavedCollection('news', () => ({ schema: newsItemSchema, keptLists: [allNews] }));
+export const surveys = createSavedCollection('surveys', () => ({
   schema: surveySchema,
   keptLists: [openSurveys, closedSurveys],
-});
+}));

@@ -58,41 +58,46 @@ const block = <Item extends Identified>(
   },
 });
 
-const blocks: Record<Topic, Block> = {
-  alerts: block(
-    alerts,
-    { list: currentAlerts },
-    ({ alerts: part }) =>
-      part && {
-        ...part,
-        pages: [
-          [currentAlerts, part.current],
-          [justResolvedAlerts, part.resolved],
-        ],
-      },
-  ),
-  events: block(
-    events,
-    { list: upcomingEvents },
-    ({ events: part }) =>
-      part && {
-        ...part,
-        pages: [
-          [longRunningEvents, part.running],
-          [startingEvents, part.starting],
-        ],
-      },
-  ),
-  news: block(
-    news,
-    { list: allNews, counted: recentNews },
-    ({ news: part }) => part && { ...part, pages: [[allNews, part.latest]] },
-  ),
-  surveys: block(
-    surveys,
-    { list: openSurveys },
-    ({ surveys: part }) => part && { ...part, pages: [[openSurveys, part.open]] },
-  ),
+// Functions, so that drawing the alerts loads no other topic's rules.
+const blocks: Record<Topic, () => Block> = {
+  alerts: () =>
+    block(
+      alerts,
+      { list: currentAlerts },
+      ({ alerts: part }) =>
+        part && {
+          ...part,
+          pages: [
+            [currentAlerts, part.current],
+            [justResolvedAlerts, part.resolved],
+          ],
+        },
+    ),
+  events: () =>
+    block(
+      events,
+      { list: upcomingEvents },
+      ({ events: part }) =>
+        part && {
+          ...part,
+          pages: [
+            [longRunningEvents, part.running],
+            [startingEvents, part.starting],
+          ],
+        },
+    ),
+  news: () =>
+    block(
+      news,
+      { list: allNews, counted: recentNews },
+      ({ news: part }) => part && { ...part, pages: [[allNews, part.latest]] },
+    ),
+  surveys: () =>
+    block(
+      surveys,
+      { list: openSurveys },
+      ({ surveys: part }) => part && { ...part, pages: [[openSurveys, part.open]] },
+    ),
 };
 
 // A topic whose saved copy was lost or has changed no longer has the hash, and all is fetched again.
@@ -113,14 +118,14 @@ export const dashboardReadBy = (ask: typeof askForDashboard): Read<Reply> => ({
   },
   apply: (reply) => (dispatch) => {
     dispatch(firstContentArrived(reply.serverTime));
-    for (const topic of topics) dispatch(blocks[topic].take(reply));
+    for (const topic of topics) dispatch(blocks[topic]().take(reply));
   },
 });
 
 export const dashboardRead = dashboardReadBy(askForDashboard);
 
 /** Null until the server has said. */
-export const selectCount = (state: RootState, topic: Topic): number | null => blocks[topic].selectCount(state);
+export const selectCount = (state: RootState, topic: Topic): number | null => blocks[topic]().selectCount(state);
 
 /** The dashboard is as old as its oldest block. Blocks differ in age only when a reply spoiled one. */
 export function selectDashboardFreshness(state: RootState): Freshness {

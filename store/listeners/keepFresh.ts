@@ -35,8 +35,8 @@ export function keepFresh(store: AppStore, firstRead: Read): Stop {
     else if (getState().activity.isInForeground) void dispatch(load(dashboardRead));
   }
 
-  dispatch(foregroundChanged(isInForeground()));
   if (isInForeground()) void dispatch(load(firstRead));
+  else dispatch(foregroundChanged(false));
 
   return stopAll(
     watchForeground(onForeground),

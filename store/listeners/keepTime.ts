@@ -7,14 +7,18 @@ import { stopAll, watch } from '../watch';
 export function keepTime(store: AppStore): Stop {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function tick(): void {
+  function awaitNextMinute(): void {
     clearTimeout(timer);
-    if (!store.getState().activity.isInForeground) return;
-    store.dispatch(clockTicked(Date.now()));
-    timer = setTimeout(tick, MINUTE - (selectNow(store.getState()) % MINUTE));
+    const state = store.getState();
+    if (state.activity.isInForeground) timer = setTimeout(tick, MINUTE - (selectNow(state) % MINUTE));
   }
 
-  tick();
+  function tick(): void {
+    store.dispatch(clockTicked(Date.now()));
+    awaitNextMinute();
+  }
+
+  awaitNextMinute();
   return stopAll(
     watch(store, (state) => state.activity.isInForeground, tick),
     () => clearTimeout(timer),

@@ -65,6 +65,13 @@ test('a disk that cannot be read does not keep the alerts away', async () => {
   await see('No water');
 });
 
+test('more critical alerts than the first frame holds are read out together, once', async () => {
+  for (let count = 0; count < 4; count += 1) await addAlert({ title: 'Gas leak', severity: 'critical' });
+  await openApp();
+  await seeDashboard();
+  expect(phone.spoken.map((text) => text.match(/Gas leak/g).length)).toEqual([4]);
+});
+
 test('the tabs work while the first request is unanswered', async () => {
   network.spoil('dashboard', faults.hang);
   await openApp();

@@ -19,6 +19,9 @@ export const rankAlerts = (alerts: Alert[], now: number): Alert[] =>
       (isPlanned(first, now) ? newestFirst(second, first) : newestFirst(first, second)),
   );
 
+/** What a launch draws first, however many alerts there are. Two critical cards fill a small phone. */
+export const firstScreenful = (ranked: Alert[]): Alert[] => ranked.slice(0, ranked[1]?.severity === 'critical' ? 2 : 3);
+
 /** A critical alert is never folded away. */
 export function foldAlerts(ranked: Alert[]): { critical: Alert[]; others: Alert[]; folded: Alert[] } {
   const critical = ranked.filter((alert) => alert.severity === 'critical');

@@ -6,15 +6,13 @@ import { takeHeadStart } from '@/store/headStart';
 import { startStore, type RunningStore } from '@/store/startStore';
 import type { Stop } from '@/store/types';
 import { stopAll } from '@/store/watch';
-
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run ahead of the first request
-const views = (): typeof import('./Root') => require('./Root');
+import { NotSetUp, Root } from './Root';
 
 export function launch(): { App: ComponentType; started: Promise<unknown>; stop: Stop } {
   const problem = settingsProblem(settings, __DEV__);
   if (problem)
     return {
-      App: () => views().renderNotSetUp(settingsTexts.problems[problem]),
+      App: () => <NotSetUp help={settingsTexts.problems[problem]} />,
       started: Promise.resolve(),
       stop: stopAll(),
     };
@@ -24,7 +22,7 @@ export function launch(): { App: ComponentType; started: Promise<unknown>; stop:
   // React does not wait for a slow disk: if it comes first, it starts the store itself.
   const start = (): RunningStore => (running ??= startStore(headStart));
   return {
-    App: () => views().renderRoot(start().store),
+    App: () => <Root store={start().store} />,
     started: headStart.taken.then(start),
     stop: () => start().stop(),
   };
