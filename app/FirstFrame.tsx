@@ -5,6 +5,7 @@ import { links } from '@/constants/links';
 import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { TabBar } from './navigation/TabBar';
+import { scrollHandover } from './scrollHandover';
 
 /** The dashboard with no navigator around it. A tap leaves its link for the whole app to take. */
 export function FirstFrame({ hasTabs, isCovered }: { hasTabs: boolean; isCovered: boolean }): ReactElement | null {
@@ -16,7 +17,7 @@ export function FirstFrame({ hasTabs, isCovered }: { hasTabs: boolean; isCovered
 
   return (
     <View aria-hidden={isCovered} className="absolute inset-0">
-      <Dashboard />
+      <Dashboard scrollTies={scrollHandover.from} />
       {hasTabs && <TabBar selected="dashboard" onPress={(tab) => openLink(links[tab])} />}
     </View>
   );

@@ -14,7 +14,7 @@ import { load } from '@/store/reads/load';
 import { selectIsDashboardRestored } from '@/store/state';
 import { LoadState } from '../ui/LoadState';
 import { Page } from '../ui/Page';
-import { Scroll } from '../ui/Scroll';
+import { Scroll, type ScrollTies } from '../ui/Scroll';
 import { Tile } from '../ui/Tile';
 import { AlertsBlock } from './AlertsBlock';
 import { CountTiles } from './CountTiles';
@@ -37,7 +37,7 @@ function Status({ refresh }: { refresh: () => Promise<boolean> }): ReactElement 
 }
 
 /** The first frame holds the alerts, and how old they are. The next one holds the rest. */
-export function Dashboard({ children }: PropsWithChildren): ReactElement {
+export function Dashboard({ scrollTies, children }: PropsWithChildren<{ scrollTies: ScrollTies }>): ReactElement {
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
   const isWhole = useAppSelector((state) => state.activity.isFirstScreenUp && selectIsDashboardRestored(state));
@@ -51,7 +51,7 @@ export function Dashboard({ children }: PropsWithChildren): ReactElement {
       leading={!isLargeText && <Tile icon="map-pin" fill="brand" shape="round" />}
       onRefresh={refresh}
     >
-      <Scroll onRefresh={refresh} keepsPlace={hasContent}>
+      <Scroll ties={scrollTies} onRefresh={refresh} keepsPlace={hasContent}>
         <Status refresh={refresh} />
         {hasContent && (
           <>
