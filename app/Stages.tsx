@@ -4,7 +4,7 @@ import { Faces } from '@/components/ui/Faces';
 import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useHasWaited } from '@/hooks/useHasWaited';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
-import { FirstFrame } from './FirstFrame';
+import { LaunchDashboard } from './LaunchDashboard';
 
 type Later = typeof import('./WholeApp');
 
@@ -32,12 +32,12 @@ export function Stages(): ReactElement {
   const [isCovered, setIsCovered] = useState(false);
   const hasTimeToSpare = useHasWaited() || isFirstScreenUp;
   // A launch by link goes straight to the whole app.
-  const [hasFirstFrame] = useState(!isFirstScreenUp);
+  const [startsOnDashboard] = useState(!isFirstScreenUp);
 
   return (
     <Faces isDue={hasTimeToSpare}>
       <View className="flex-1 bg-page">
-        {hasFirstFrame && <FirstFrame hasTabs={hasTimeToSpare} isCovered={isCovered} />}
+        {startsOnDashboard && <LaunchDashboard hasTabs={hasTimeToSpare} isCovered={isCovered} />}
         {later && <later.WholeApp onReady={() => setIsCovered(true)} />}
       </View>
     </Faces>

@@ -8,7 +8,7 @@ import { TabBar } from './navigation/TabBar';
 import { scrollHandover } from './scrollHandover';
 
 /** The dashboard with no navigator around it. A tap leaves its link for the whole app to take. */
-export function FirstFrame({ hasTabs, isCovered }: { hasTabs: boolean; isCovered: boolean }): ReactElement | null {
+export function LaunchDashboard({ hasTabs, isCovered }: { hasTabs: boolean; isCovered: boolean }): ReactElement | null {
   const openLink = useOpenLink();
   const [isGone, setIsGone] = useState(false);
   // Native screens can attach a frame after they mount.
