@@ -7,7 +7,7 @@ import { useNoAlertsLine } from '@/hooks/useNoAlertsLine';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
 import { useAppSelector } from '@/hooks/useStore';
 import { currentAlerts } from '@/lib/rules/alerts/listings';
-import { firstScreenful, foldAlerts, rankAlerts } from '@/lib/rules/alerts/ranking';
+import { foldAlerts, mostUrgent, rankAlerts } from '@/lib/rules/alerts/ranking';
 import { listed } from '@/lib/rules/listing';
 import { alerts } from '@/store/content/collections';
 import { selectCount, selectDashboardFreshness } from '@/store/content/dashboard';
@@ -39,7 +39,7 @@ export const AlertsBlock = memo(function AlertsBlock({ isWhole }: { isWhole: boo
   const [isUnfolded, setIsUnfolded] = useState(false);
   const ranked = useSaved(alerts, (saved, now) => rankAlerts(listed(currentAlerts, saved, now), now));
   const notHeld = useAppSelector((state) => selectCount(state, 'alerts') ?? 0) - ranked.length;
-  const { critical, others, folded } = foldAlerts(isWhole ? ranked : firstScreenful(ranked));
+  const { critical, others, folded } = foldAlerts(isWhole ? ranked : mostUrgent(ranked));
   const rows = isUnfolded ? [...others, ...folded] : others;
   useShownAlerts(isWhole ? [...critical, ...rows] : []);
 

@@ -36,7 +36,7 @@ function Status({ refresh }: { refresh: () => Promise<boolean> }): ReactElement 
   );
 }
 
-/** The first frame holds the alerts, and how old they are. The next one holds the rest. */
+/** The first frame holds the most urgent alerts, and how old they are. The next one holds the rest. */
 export function Dashboard({ scrollTies, children }: PropsWithChildren<{ scrollTies: ScrollTies }>): ReactElement {
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { alertTiming } from '@/lib/rules/alerts/labels';
-import { firstScreenful, foldAlerts, rankAlerts } from '@/lib/rules/alerts/ranking';
+import { foldAlerts, mostUrgent, rankAlerts } from '@/lib/rules/alerts/ranking';
 import { listOf, nearNow, NOW } from '../support/arbitraries';
 
 const gravestFirst = ['critical', 'warning', 'info'];
@@ -30,13 +30,12 @@ test('folding loses no alert, hides no critical one, and shows up to three other
   );
 });
 
-test('the first screenful is the top of what then shows, so nothing moves when the rest is drawn', () => {
+test('the most urgent alerts are the top of what then shows, so nothing moves when the rest is drawn', () => {
   fc.assert(
     fc.property(alerts, (given) => {
       const ranked = rankAlerts(given, NOW);
       const { critical, others } = foldAlerts(ranked);
-      const first = firstScreenful(ranked);
-      expect(first).toEqual([...critical, ...others].slice(0, critical.length > 1 ? 2 : 3));
+      expect(mostUrgent(ranked)).toEqual([...critical, ...others].slice(0, Math.min(critical.length, 2) || 3));
     }),
   );
 });

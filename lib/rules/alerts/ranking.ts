@@ -19,12 +19,15 @@ export const rankAlerts = (alerts: Alert[], now: number): Alert[] =>
       (isPlanned(first, now) ? newestFirst(second, first) : newestFirst(first, second)),
   );
 
-/** What a launch draws first, however many alerts there are. Two critical cards fill a small phone. */
-export const firstScreenful = (ranked: Alert[]): Alert[] => ranked.slice(0, ranked[1]?.severity === 'critical' ? 2 : 3);
-
 /** A critical alert is never folded away. */
 export function foldAlerts(ranked: Alert[]): { critical: Alert[]; others: Alert[]; folded: Alert[] } {
   const critical = ranked.filter((alert) => alert.severity === 'critical');
   const rest = ranked.slice(critical.length);
   return { critical, others: rest.slice(0, OTHERS_SHOWN), folded: rest.slice(OTHERS_SHOWN) };
+}
+
+/** What a launch draws first: a critical alert waits for no lesser one, and two of them fill a small phone. */
+export function mostUrgent(ranked: Alert[]): Alert[] {
+  const { critical, others } = foldAlerts(ranked);
+  return critical.length > 0 ? critical.slice(0, 2) : others;
 }
