@@ -38,6 +38,8 @@ test('a dashboard scrolled before the navigators arrive stays where it is', asyn
   await sendNavigators();
   await button(page, /^Report an issue/).waitFor();
   await expect(page.locator('main')).toHaveCount(1);
+  // Past the removed dashboard's last scroll event.
+  await page.waitForTimeout(200);
 
   expect(await heading.boundingBox()).toEqual(before);
   await expect(heading).toBeInViewport();
