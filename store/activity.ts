@@ -3,6 +3,8 @@ import { readFailed, readSucceeded } from './reads/requests';
 
 const initialState = {
   isFirstScreenUp: false,
+  /** Here, since the dashboard is mounted anew when the navigators arrive. */
+  areAlertsUnfolded: false,
   isInForeground: true,
   /** What the system says. */
   isReportedOffline: false,
@@ -22,6 +24,9 @@ export const activitySlice = createSlice({
   reducers: {
     firstScreenShown(state) {
       state.isFirstScreenUp = true;
+    },
+    alertsFoldToggled(state) {
+      state.areAlertsUnfolded = !state.areAlertsUnfolded;
     },
     foregroundChanged(state, { payload: isInForeground }: PayloadAction<boolean>) {
       state.isInForeground = isInForeground;
@@ -51,5 +56,12 @@ export const activitySlice = createSlice({
       }),
 });
 
-export const { firstScreenShown, foregroundChanged, connectionReported, linkRequested, linkTaken, wokeUp } =
-  activitySlice.actions;
+export const {
+  firstScreenShown,
+  alertsFoldToggled,
+  foregroundChanged,
+  connectionReported,
+  linkRequested,
+  linkTaken,
+  wokeUp,
+} = activitySlice.actions;

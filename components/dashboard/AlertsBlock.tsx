@@ -1,14 +1,15 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { links } from '@/constants/links';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useSaved } from '@/hooks/useSaved';
 import { useNoAlertsLine } from '@/hooks/useNoAlertsLine';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { currentAlerts } from '@/lib/rules/alerts/listings';
 import { foldAlerts, mostUrgent, rankAlerts } from '@/lib/rules/alerts/ranking';
 import { listed } from '@/lib/rules/listing';
+import { alertsFoldToggled } from '@/store/activity';
 import { alerts } from '@/store/content/collections';
 import { selectCount, selectDashboardFreshness } from '@/store/content/dashboard';
 import { AlertRow } from '../alerts/AlertRow';
@@ -36,7 +37,8 @@ const LastRow = (props: Action & { label: string; 'aria-expanded'?: boolean }): 
 );
 
 export const AlertsBlock = memo(function AlertsBlock({ isWhole }: { isWhole: boolean }): ReactElement {
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const dispatch = useAppDispatch();
+  const isUnfolded = useAppSelector((state) => state.activity.areAlertsUnfolded);
   const ranked = useSaved(alerts, (saved, now) => rankAlerts(listed(currentAlerts, saved, now), now));
   const notHeld = useAppSelector((state) => selectCount(state, 'alerts') ?? 0) - ranked.length;
   const { critical, others, folded } = foldAlerts(isWhole ? ranked : mostUrgent(ranked));
@@ -57,7 +59,7 @@ export const AlertsBlock = memo(function AlertsBlock({ isWhole }: { isWhole: boo
             <LastRow
               label={isUnfolded ? texts.showFewer : texts.showMore(folded.length)}
               aria-expanded={isUnfolded}
-              onPress={() => setIsUnfolded(!isUnfolded)}
+              onPress={() => void dispatch(alertsFoldToggled())}
             />
           )}
         </Card>

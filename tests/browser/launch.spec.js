@@ -44,3 +44,14 @@ test('a dashboard scrolled before the navigators arrive stays where it is', asyn
   expect(await heading.boundingBox()).toEqual(before);
   await expect(heading).toBeInViewport();
 });
+
+test('alerts unfolded before the navigators arrive stay unfolded', async ({ page }) => {
+  for (let count = 0; count < 5; count += 1) await addAlert();
+  const sendNavigators = await relaunchWithoutNavigators(page);
+  await button(page, /^Show \d more/).click();
+  await sendNavigators();
+  await button(page, /^Report an issue/).waitFor();
+  await expect(page.locator('main')).toHaveCount(1);
+
+  await expect(button(page, /No water/)).toHaveCount(6);
+});
