@@ -14,7 +14,7 @@ export type SavedFormat<State> = {
 };
 
 /** By slice: reads of caches that began before there was a store. */
-export type ReadAhead = ReadonlyMap<string, Promise<string | null>>;
+export type ReadAhead = Map<string, Promise<string | null>>;
 
 export type Disk = { readAhead: ReadAhead; failedWrites: Set<string> };
 
@@ -39,6 +39,7 @@ export function persisted<State>(
 
   async function getItem(key: string): Promise<Partial<State> | undefined> {
     storedText = await (kind === 'record' ? readPatiently(key) : (readAhead.get(name) ?? storage.read(key)));
+    readAhead.delete(name);
     if (storedText === null) return undefined;
     await awaitTurn?.();
     const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), data: schema }));

@@ -1,4 +1,6 @@
 import { launch } from '@/app/launch';
+import { createStore } from '@/store/createStore';
+import { takeHeadStart } from '@/store/headStart';
 import { closeApp, openApp, pass, setAppState } from '../support/app';
 import { addAlert } from '../support/content';
 import { faults, network } from '../support/network';
@@ -37,6 +39,13 @@ test('a launch reads each saved slice once', async () => {
   await openApp();
   await seeDashboard();
   expect(keys.filter((key) => /:(alerts|events|news|surveys|clock|seen)$/.test(key))).toHaveLength(6);
+});
+
+test('every slice that the launch’s store keeps is read before that store exists', async () => {
+  const readAhead = [...takeHeadStart().readAhead.keys()];
+  const kept = Object.entries(createStore(new Map()).getState()).filter(([, slice]) => '_persist' in slice);
+  await pass(100);
+  expect(readAhead.sort()).toEqual(kept.map(([name]) => name).sort());
 });
 
 test('a new install that starts in the background asks when it comes forward', async () => {
