@@ -9,7 +9,7 @@ import { useUser } from '@/hooks/useUser';
 import { newId } from '@/lib/device/ids';
 import { readPhoto } from '@/lib/device/photoFiles';
 import { pictureUrl } from '@/lib/queries/pictures';
-import { uploadPicture } from '@/lib/queries/staff';
+import { uploadPicture } from '@/lib/queries/staffPictures';
 import { failureText } from '@/lib/rules/failureText';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';

@@ -1,4 +1,4 @@
-import { storageFailure, uploadJpeg } from './clients/files';
+import { removeFiles, storageFailure, uploadJpeg } from './clients/files';
 import { asUser } from './clients/privateClient';
 
 const BUCKET = 'report-photos';
@@ -8,11 +8,7 @@ export const uploadReportPhoto = (userId: string, key: string, bytes: ArrayBuffe
   uploadJpeg(userId, BUCKET, key, bytes);
 
 /** The server keeps any of them that a report still names. */
-export const removeUnusedPhotos = (userId: string, keys: string[]): Promise<void> =>
-  asUser(userId, async (client) => {
-    const { error } = await client.storage.from(BUCKET).remove(keys);
-    if (error) throw storageFailure(error);
-  });
+export const removeUnusedPhotos = (userId: string, keys: string[]): Promise<void> => removeFiles(userId, BUCKET, keys);
 
 export const fetchPhotoUrl = (userId: string, key: string): Promise<string> =>
   asUser(userId, async (client) => {

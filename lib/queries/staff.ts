@@ -10,10 +10,9 @@ import {
   type Subject,
 } from '@/lib/rules/staff/staffItem';
 import type { Topic } from '@/lib/rules/topics';
-import { uploadJpeg } from './clients/files';
 import { askAs } from './clients/privateClient';
 import { cursor, fetchPage, isoTime } from './pages';
-import { PICTURES_BUCKET, pictureUrl } from './pictures';
+import { pictureUrl } from './pictures';
 
 type Saved = Promise<Timed<Page<Editable>>>;
 
@@ -62,6 +61,3 @@ export const sendAlertUpdate = (userId: string, seen: Editable, status: string, 
 
 export const removeDraft = (userId: string, subject: Subject, id: string): Saved =>
   callAsEditor(userId, 'delete_draft', { topic: subject, item_id: id });
-
-export const uploadPicture = (userId: string, key: string, bytes: ArrayBuffer): Promise<void> =>
-  uploadJpeg(userId, PICTURES_BUCKET, key, bytes);

@@ -8,6 +8,7 @@ import {
   sendChange,
   type Change,
 } from '@/lib/queries/staff';
+import { removeDroppedPictures } from '@/lib/queries/staffPictures';
 import type { Page, Timed } from '@/lib/rules/listing';
 import { staffListing, type Editable, type StaffItem, type Subject } from '@/lib/rules/staff/staffItem';
 import { commentsOn, type Comment, type Results } from '@/lib/rules/surveys/results';
@@ -51,6 +52,7 @@ const write =
     await dispatch(writeItem(editableSource(userId, subject), id, send));
     void sendDueNotifications();
     void dispatch(loadAfresh(dashboardRead));
+    void Promise.allSettled([removeDroppedPictures(userId)]);
   };
 
 export const saveContent = (userId: string, change: Change): Thunk<Promise<void>> =>

@@ -1,10 +1,11 @@
 import { fireEvent } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
 import { pass } from '../support/app';
-import { addAlert, addEvent, addNews, addSurvey, fileReport, respond, setStatus } from '../support/content';
+import { addAlert, addEvent, addNews, addPicture, addSurvey, fileReport, respond, setStatus } from '../support/content';
 import { faults, network } from '../support/network';
 import { phone } from '../support/phone';
 import {
+  eventually,
   flip,
   labels,
   openAppAs,
@@ -63,6 +64,22 @@ test('an event is confirmed with its dates spelled out, reaches the editor’s d
   await seeLabel(/Archived/);
   await openTab('Dashboard');
   await see('No upcoming events');
+});
+
+test('a picture taken off an item stops being served, at the next save if the connection fails', async () => {
+  const event = await addEvent({ image_key: await addPicture() });
+  const isServed = async () => !(await service.storage.from('content-pictures').download(event.image_key)).error;
+  await openAsEditor(`/staff/events/${event.id}`);
+  await tap('Remove picture');
+  network.spoil('content-pictures', faults.cutOff, 1);
+  await tap('Save');
+  await tap(/^Concert, Published/);
+  await pass(100);
+  expect(await isServed()).toBe(true);
+
+  await type('Venue', 'The green');
+  await tap('Save');
+  await eventually(async () => expect(await isServed()).toBe(false));
 });
 
 test('a publish that is retried after a lost reply makes one alert, one history row and one notification', async () => {

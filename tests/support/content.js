@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from './town';
+import { service, sql } from './town';
 
 export const inHours = (hours) => new Date(Date.now() + hours * 3_600_000);
 export const inDays = (days) => inHours(days * 24);
@@ -42,6 +42,10 @@ export const addNews = (row) =>
     status: 'published',
     ...row,
   });
+
+export const addPicture = async (key = `${randomUUID()}.jpg`) =>
+  (await service.storage.from('content-pictures').upload(key, new ArrayBuffer(4), { contentType: 'image/jpeg' })).data
+    .path;
 
 export const addDeclaration = (html) => insert('static_pages', { slug: 'accessibility', body_html: html });
 

@@ -22,3 +22,9 @@ export const uploadJpeg = (userId: string, bucket: string, key: string, bytes: A
     },
     UPLOAD_LIMIT,
   );
+
+export const removeFiles = (userId: string, bucket: string, keys: string[]): Promise<void> =>
+  asUser(userId, async (client) => {
+    const { error } = await client.storage.from(bucket).remove(keys);
+    if (error) throw storageFailure(error);
+  });

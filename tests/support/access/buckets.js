@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { uploadPhoto } from '../content';
-import { service } from '../town';
+import { addPicture, uploadPhoto } from '../content';
 import { ANYONE, DISPATCHER, EDITOR, NOBODY, OWNER, SIGNED_IN, idOf } from './scene';
 
 const JPEG = [new ArrayBuffer(4), { contentType: 'image/jpeg' }];
@@ -21,8 +20,7 @@ const onFile = (bucket, kind, make, [readers, replacers = NOBODY, removers = NOB
   [`remove ${kind}`]: [removers, async (client, scene) => client.storage.from(bucket).remove([await make(scene)])],
 });
 
-const picture = async () =>
-  (await service.storage.from('content-pictures').upload(`test/${randomUUID()}.jpg`, ...JPEG)).data.path;
+const picture = () => addPicture(`test/${randomUUID()}.jpg`);
 const photoOf = (status) => async (scene) => (await scene.report(status, 1)).photo_keys[0];
 const newKey = (user, report = randomUUID()) => `${user.id}/${report}/${randomUUID()}.jpg`;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addAlert, addEvent, addNews, addSurvey, inDays, reportFields } from '../content';
+import { addAlert, addEvent, addNews, addPicture, addSurvey, inDays, reportFields } from '../content';
 import { call, service, sql } from '../town';
 import { ANYONE, DISPATCHER, EDITOR, NOBODY, OWNER, SIGNED_IN, draft, eventFields, idOf } from './scene';
 
@@ -98,6 +98,10 @@ export const functions = {
       seen_version: updated_at,
     })),
   ),
+  ...sqlFunction('pictures_to_remove', EDITOR, async () => {
+    await sql('delete from events where id = $1', await idOf(addEvent({ image_key: await addPicture() })));
+    return {};
+  }),
   ...sqlFunction('staff_page', EDITOR, async (scene) => ({ page_slug: await idOf(scene.declaration()) })),
   ...sqlFunction('save_page', EDITOR, () =>
     sql('delete from static_pages').then(() => ({ page_slug: 'accessibility', source: 'x', html: 'x' })),
