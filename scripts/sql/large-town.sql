@@ -64,6 +64,14 @@ with added as (
 insert into report_updates (report_id, status, reply, at)
 select id, 'submitted', null, created_at from added union all select id, status, pg_temp.words(6), created_at from added;
 
+-- Rows without files. They last until the next reset, so no demo account gets any.
+with added as (
+  update reports set photo_keys = array[format('%s/%s/photo.jpg', user_id, id)]
+  where user_id in (select id from users where email like '%@large.example')
+  returning photo_keys
+)
+insert into storage.objects (bucket_id, name) select 'report-photos', photo_keys[1] from added;
+
 insert into devices (id, topics) select md5('device' || n), '{alerts}' from generate_series(1, 50000) n;
 
 insert into private.push_feed (record_id, topic, user_id, payload)

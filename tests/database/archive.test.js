@@ -1,7 +1,7 @@
 import { Client } from 'pg';
 import { topics } from '@/lib/rules/topics';
-import { addAlert, addEvent, addSurvey } from '../support/content';
-import { local, person } from '../support/town';
+import { addAlert, addEvent, addPicture, addSurvey } from '../support/content';
+import { local, person, sql } from '../support/town';
 
 const archiveOf = (size, reporter) => `
   set local session_replication_role = replica;
@@ -19,13 +19,14 @@ const archiveOf = (size, reporter) => `
     select 'R-2000-' || lpad((row_number() over ())::text, 6, '0'), '${reporter.id}', 'road',
       private.department_for('road'), 'An old pothole', 'Mill Street', at, 'resolved' from past;
   insert into report_updates (report_id, status) select id, status from reports;
-  analyze news_items, events, alerts, alert_status_changes, surveys, questions, reports, report_updates;`;
+  insert into storage.objects (bucket_id, name) select 'report-photos', gen_random_uuid() || '/old.jpg' from past;
+  analyze storage.objects, news_items, events, alerts, alert_status_changes, surveys, questions, reports, report_updates;`;
 
 // Rows from table scans and entries from indexes, in this transaction.
 const ROWS_READ = `select sum(pg_stat_get_xact_tuples_returned(oid))::int as count
-  from pg_class where relnamespace = 'public'::regnamespace`;
+  from pg_class where relnamespace in ('public'::regnamespace, 'storage'::regnamespace)`;
 
-const LISTS = {
+const CALLS = {
   anyone: [
     'dashboard()',
     'current_alerts()',
@@ -36,14 +37,15 @@ const LISTS = {
     'open_surveys()',
     'closed_surveys()',
   ],
-  resident: ['my_reports()'],
+  resident: ['my_reports()', 'private.has_room_for_photo()'],
   dispatcher: ['inbox(true)', 'inbox(false)', 'my_reports()'],
-  editor: topics.map((topic) => `staff_items('${topic}')`),
+  editor: [...topics.map((topic) => `staff_items('${topic}')`), 'pictures_to_remove()'],
 };
 
 // Postgres may choose another plan at each size.
-test.each([1000, 5000, 30_000])('no list reads through an archive of %d items a topic', async (size) => {
+test.each([1000, 5000, 30_000])('no call reads through an archive of %d items a topic', async (size) => {
   for (const add of [addAlert, addEvent, addSurvey]) await add();
+  await sql('delete from events where id = $1', (await addEvent({ image_key: await addPicture() })).id);
   const people = {
     resident: await person(),
     dispatcher: await person('dispatcher', 'Roads'),
@@ -55,13 +57,13 @@ test.each([1000, 5000, 30_000])('no list reads through an archive of %d items a 
   const rowsRead = {};
   try {
     await database.query(`begin; ${archiveOf(size, people.resident)} set local role anon`);
-    for (const [role, lists] of Object.entries(LISTS)) {
+    for (const [role, calls] of Object.entries(CALLS)) {
       if (people[role])
         await database.query(`set local role authenticated; set local request.jwt.claim.sub = '${people[role].id}'`);
-      for (const list of lists) {
+      for (const call of calls) {
         const before = await rowsSoFar();
-        await database.query(`select ${list}`);
-        rowsRead[`${role}: ${list}`] = (await rowsSoFar()) - before;
+        await database.query(`select ${call}`);
+        rowsRead[`${role}: ${call}`] = (await rowsSoFar()) - before;
       }
     }
   } finally {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@/constants/limits';
+import { OUTBOX_SIZE } from '@/lib/rules/reports/outbox';
 import { fileReport, uploadPhoto } from '../support/content';
 import { anonymous, column, person, sql } from '../support/town';
 
@@ -80,6 +81,20 @@ test('a report can name at most three photos, all its own', async () => {
   ]) {
     await expect(fileReport(resident, fields)).rejects.toMatchObject({ code: '23514' });
   }
+});
+
+test('an account can hold 320 photos that no report names, which is more than a full outbox', async () => {
+  const [resident, neighbour, id] = [await person(), await person(), randomUUID()];
+  await fileReport(resident, { photos: 3 });
+  const keyOf = (name, owner = resident) => `${owner.id}/${id}/${name}.jpg`;
+  let held = 0;
+  while (held < 400 && !(await uploadPhoto(resident.client, keyOf(held))).error) held += 1;
+  expect(held).toBe(320);
+  expect(held).toBeGreaterThan(OUTBOX_SIZE * limits.photos);
+  expect((await uploadPhoto(neighbour.client, keyOf(0, neighbour))).error).toBeNull();
+
+  await fileReport(resident, { id, photo_keys: [keyOf(0)] });
+  expect((await uploadPhoto(resident.client, keyOf(held))).error).toBeNull();
 });
 
 test('the photo bucket takes only JPEGs within the size limit', async () => {
