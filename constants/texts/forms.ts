@@ -25,6 +25,7 @@ export const formTexts = {
     gone: 'This is no longer available.',
     conflict:
       'This was changed after you opened it. Your text is kept here: save again to apply it on top of that change.',
+    picture_gone: 'The picture was deleted after you opened this. Remove it here, then choose it again if you want it.',
     illegal_move: 'That change of status is no longer possible.',
     survey_closed: surveyTexts.closed,
     survey_locked: 'Only a draft survey can be edited.',

@@ -82,6 +82,23 @@ test('a picture taken off an item stops being served, at the next save if the co
   await eventually(async () => expect(await isServed()).toBe(false));
 });
 
+test('a draft that a colleague deleted is made anew, but not with its picture silently missing', async () => {
+  const draft = await addEvent({ image_key: await addPicture(), status: 'draft' });
+  await openAsEditor(`/staff/events/${draft.id}`);
+  await type('Venue', 'The green');
+  await sql('delete from events');
+  await service.storage.from('content-pictures').remove([draft.image_key]);
+  await tap('Save draft');
+  await see('This is no longer available.');
+  await tap('Save draft');
+  await see(/^The picture was deleted after you opened this/);
+
+  await tap('Remove picture');
+  await tap('Save draft');
+  await seeLabel(/^Concert, Draft/);
+  expect(await sql('select venue, image_key from events')).toEqual([{ venue: 'The green', image_key: null }]);
+});
+
 test('a publish that is retried after a lost reply makes one alert, one history row and one notification', async () => {
   await openAsEditor('/staff/alerts/new');
   await type('Title', 'Burst main');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDeclaration, addEvent, addNews, addPicture } from '../support/content';
-import { person, service, sql } from '../support/town';
+import { column, person, service, sql } from '../support/town';
 
 const bucket = service.storage.from('content-pictures');
 const inText = (key) => `<img src="${bucket.getPublicUrl(key).data.publicUrl}">`;
@@ -50,4 +50,23 @@ test('a picture in an unsaved form stays, and so does an operator’s own file',
   await addEvent({ image_key: await addPicture(`crests/${randomUUID()}.jpg`) });
   await sql('delete from events');
   expect(await toRemove()).toEqual([]);
+});
+
+test.each(holders)('%s cannot take a picture that is gone or about to go', async (table, name, add) => {
+  const editor = await person('editor');
+  const item = await add({ [name]: await addPicture() });
+  const topic = table.replace('_items', '');
+  async function save(key) {
+    const [version] = await column(`select updated_at::text from ${table} where id = $1`, item.id);
+    await editor.call('save_content', { topic, item_id: item.id, fields: { [name]: key }, seen_version: version });
+  }
+  await save(null);
+  await expect(save(item[name])).rejects.toMatchObject({ hint: 'picture_gone' });
+  await bucket.remove(await toRemove());
+  expect(await toRemove()).toEqual([]);
+  await expect(save(item[name])).rejects.toMatchObject({ hint: 'picture_gone' });
+
+  const fresh = await addPicture();
+  await save(fresh);
+  expect(await column(`select ${name} from ${table}`)).toEqual([fresh]);
 });
