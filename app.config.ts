@@ -4,6 +4,13 @@ const BRAND = '#097194';
 const APP_ID = 'org.example.resident';
 const CALENDAR_REASON = 'To add the events you choose to your calendar.';
 
+// lib/device/fonts.ts gives their names on each platform.
+const FONT_FILES = [
+  './node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  './node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf',
+];
+
 const config: ExpoConfig = {
   name: process.env.EXPO_PUBLIC_TOWN_NAME?.trim() || 'Municipality Resident',
   slug: 'municipality-resident',
@@ -33,6 +40,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
   plugins: [
+    ['expo-font', { fonts: FONT_FILES }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND, enableRemoteNotifications: false }],
     ['expo-calendar', { calendarPermission: CALENDAR_REASON, remindersPermission: false }],

@@ -6,14 +6,38 @@ const globals = require('globals');
 // A folder imports only from itself and those after it.
 const layers = ['app', 'components', 'hooks', 'store', 'lib/queries', 'lib/device', 'lib/rules', 'constants'];
 
+// The same within the store. Its set-up files are on top, and any of its folders may import store/types.ts.
+const storeLayers = [
+  ...['startListeners.ts', 'createStore.ts', 'slices.ts', 'listeners'],
+  ...['staff', 'push', 'dashboard', 'seen', 'outbox', 'reports', 'responses'],
+  ...['surveys', 'pages', 'news', 'events', 'alerts', 'toasts', 'account'],
+  'core',
+].map((name) => `store/${name}`);
+
+const zonesOf = (ordered, ...alsoAbove) =>
+  ordered
+    .map((target, index) => ({ target, from: [...ordered.slice(0, index), ...alsoAbove] }))
+    .filter(({ from }) => from.length > 0);
+
 const supabase = { group: ['@supabase/*'], message: 'Only lib/queries knows supabase-js.' };
 const device = {
   group: [
     '@react-native-*/*',
     'react-native-webview',
-    ...['calendar', 'crypto', 'file-system', 'font', 'image-*', 'linking', 'location', 'notifications'].map(
-      (name) => `expo-${name}`,
-    ),
+    ...[
+      'calendar',
+      'crypto',
+      'file-system',
+      'font',
+      'image-*',
+      'linking',
+      'location',
+      'notifications',
+      'background-task',
+      'task-manager',
+      'sharing',
+      'splash-screen',
+    ].map((name) => `expo-${name}`),
   ],
   message: 'Use its wrapper in lib/device.',
 };
@@ -44,10 +68,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
-          zones: layers.map((layer, index) => ({
-            target: layer,
-            from: [...layers.slice(0, index), 'scripts', 'tests', 'supabase'],
-          })),
+          zones: [...zonesOf(layers, 'scripts', 'tests', 'supabase'), ...zonesOf(storeLayers)],
         },
       ],
     },

@@ -11,7 +11,7 @@ const fakes = Object.fromEntries(
     '@react-native-community/datetimepicker': 'dateTimePicker',
     '@react-native-community/netinfo': 'netInfo',
     'expo-calendar/legacy': 'calendar',
-    'expo-(crypto|linking|location)': 'system',
+    'expo-(crypto|linking|location|splash-screen)': 'system',
     'expo-file-system': 'fileSystem',
     'expo-image-(picker|manipulator)': 'photos',
     'expo-notifications': 'notifications',
@@ -19,11 +19,11 @@ const fakes = Object.fromEntries(
   }).map(([library, fake]) => [`^${library}$`, `<rootDir>/tests/support/fakes/${fake}.js`]),
 );
 
-function project(displayName, folder, platform, own) {
+function project(displayName, folders, platform, own) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName,
-    roots: [`<rootDir>/tests/${folder}`],
+    roots: folders.map((folder) => `<rootDir>/tests/${folder}`),
     transform: preset.transform,
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', `(.pnpm|${esModules}|`),
@@ -33,8 +33,8 @@ function project(displayName, folder, platform, own) {
   };
 }
 
-const phone = (platform) =>
-  project(platform, 'app', platform, {
+const phone = (platform, folders) =>
+  project(platform, folders, platform, {
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -44,12 +44,12 @@ const phone = (platform) =>
 module.exports = {
   testTimeout: 90_000,
   projects: [
-    project('unit', 'unit', 'ios', {
+    project('unit', ['unit'], 'ios', {
       globals: { __DEV__: false },
       setupFiles: ['<rootDir>/tests/support/setUpProperties.js'],
     }),
-    project('database', 'database', 'ios', { setupFilesAfterEnv: ['<rootDir>/tests/support/setUpDatabase.js'] }),
-    phone('ios'),
-    phone('android'),
+    project('database', ['database'], 'ios', { setupFilesAfterEnv: ['<rootDir>/tests/support/setUpDatabase.js'] }),
+    phone('ios', ['platform']),
+    phone('android', ['platform', 'app']),
   ],
 };

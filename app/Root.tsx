@@ -1,27 +1,34 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { Faces } from '@/components/ui/Faces';
 import { Notice } from '@/components/ui/Notice';
+import { Toast } from '@/components/ui/Toast';
 import { settingsTexts } from '@/constants/texts/settings';
-import { SafeArea } from '@/lib/device/SafeArea';
+import { startListeners } from '@/store/startListeners';
 import type { AppStore } from '@/store/types';
-import { Stages } from './Stages';
+import { Navigation } from './navigation/Navigation';
 
-export const Root = ({ store }: { store: AppStore }): ReactElement => (
-  <Provider store={store}>
-    <SafeArea>
-      <StatusBar style="auto" />
-      <Stages />
-    </SafeArea>
-  </Provider>
-);
+/** Mounts the app once, when `ready` resolves. The splash screen shows until then. */
+export function Root({ store, ready }: { store: AppStore; ready: Promise<unknown> }): ReactElement {
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => void ready.then(() => setIsReady(true)), [ready]);
+  useEffect(() => (isReady ? startListeners(store) : undefined), [store, isReady]);
+
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        {isReady && <Navigation />}
+        {isReady && <Toast />}
+      </SafeAreaProvider>
+    </Provider>
+  );
+}
 
 export const NotSetUp = ({ help }: { help: string }): ReactElement => (
-  <Faces isDue>
-    <View className="flex-1 justify-center bg-page p-4">
-      <Notice icon="settings" tone="warning" title={settingsTexts.title} help={help} />
-    </View>
-  </Faces>
+  <View className="flex-1 justify-center bg-page p-4">
+    <Notice icon="settings" tone="warning" title={settingsTexts.title} help={help} />
+  </View>
 );

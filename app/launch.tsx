@@ -1,29 +1,27 @@
 import type { ComponentType } from 'react';
+import { SECOND } from '@/constants/durations';
 import { settings } from '@/constants/settings';
 import { settingsTexts } from '@/constants/texts/settings';
+import { loadFonts } from '@/lib/device/fonts';
+import { logError } from '@/lib/device/log';
+import { holdSplash } from '@/lib/device/splash';
 import { settingsProblem } from '@/lib/rules/settings';
-import { takeHeadStart } from '@/store/headStart';
-import { startStore, type RunningStore } from '@/store/startStore';
-import type { Stop } from '@/store/types';
-import { stopAll } from '@/store/watch';
+import { createStore } from '@/store/createStore';
 import { NotSetUp, Root } from './Root';
 
-export function launch(): { App: ComponentType; started: Promise<unknown>; stop: Stop } {
-  const problem = settingsProblem(settings, __DEV__);
-  if (problem)
-    return {
-      App: () => <NotSetUp help={settingsTexts.problems[problem]} />,
-      started: Promise.resolve(),
-      stop: stopAll(),
-    };
+const SPLASH_LIMIT = SECOND;
 
-  const headStart = takeHeadStart();
-  let running: RunningStore | undefined;
-  // React does not wait for a slow disk: if it comes first, it starts the store itself.
-  const start = (): RunningStore => (running ??= startStore(headStart));
-  return {
-    App: () => <Root store={start().store} />,
-    started: headStart.taken.then(start),
-    stop: () => start().stop(),
-  };
+/** Creates the store before React starts, so that storage is read in the meantime. */
+export function launch(): { App: ComponentType } {
+  const fontsLoaded = loadFonts().catch((error) => logError('load the fonts', error));
+  const problem = settingsProblem(settings, __DEV__);
+  if (problem) return { App: () => <NotSetUp help={settingsTexts.problems[problem]} /> };
+
+  void holdSplash();
+  const store = createStore();
+  const ready = Promise.race([
+    Promise.all([store.allRestored(), fontsLoaded]),
+    new Promise((resolve) => setTimeout(resolve, SPLASH_LIMIT)),
+  ]);
+  return { App: () => <Root store={store} ready={ready} /> };
 }

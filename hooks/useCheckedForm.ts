@@ -1,6 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useFormContext, type FieldValues, type UseFormProps, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
+import { logError } from '@/lib/device/log';
 import { asFailure } from '@/lib/rules/failure';
 import { failureText } from '@/lib/rules/failureText';
 import { useBusy } from './useBusy';
@@ -37,6 +38,7 @@ export function useCheckedForm<Fields extends FieldValues>(
     try {
       await work();
     } catch (error) {
+      logError('submit a form', error);
       form.setError('root', { type: asFailure(error).kind, message: failureText(error) });
     }
   }

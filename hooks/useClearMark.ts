@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Revision } from '@/lib/rules/marks';
-import { itemOpened } from '@/store/content/seen';
+import { itemOpened } from '@/store/seen/slice';
 import { useAppDispatch } from './useStore';
 
 export function useClearMark({ id, appearedAt, changedAt }: Revision): void {

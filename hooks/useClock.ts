@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { lruMemoize } from '@reduxjs/toolkit';
-import { selectNow } from '@/store/clock';
+import { selectNow } from '@/store/core/clock';
 import { useAppSelector } from './useStore';
 
 /** Follows the corrected clock, and draws again only when the result changes. */

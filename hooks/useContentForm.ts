@@ -5,7 +5,7 @@ import { asFailure } from '@/lib/rules/failure';
 import { changedFields, type Draft } from '@/lib/rules/staff/drafts';
 import { kinds } from '@/lib/rules/staff/kinds';
 import type { ContentStatus, Subject } from '@/lib/rules/staff/staffItem';
-import { selectNow } from '@/store/clock';
+import { selectNow } from '@/store/core/clock';
 import { saveContent } from '@/store/staff/editor';
 import { useCheckedForm, type CheckedForm } from './useCheckedForm';
 import { useAppSelector, useAppStore } from './useStore';

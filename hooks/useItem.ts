@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { isId, type Identified } from '@/lib/rules/values';
-import { itemRead, type ItemSource } from '@/store/collections/items';
+import { itemRead, type ItemSource } from '@/store/core/collections/items';
 import { useRead, type Loadable } from './useRead';
 import { useAppSelector } from './useStore';
 

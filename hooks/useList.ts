@@ -1,8 +1,8 @@
 import { listed } from '@/lib/rules/listing';
 import type { Identified } from '@/lib/rules/values';
-import { pageRead, selectListCheckedAt, type ListSource } from '@/store/collections/lists';
-import { load } from '@/store/reads/load';
-import { useSaved } from './useSaved';
+import { pageRead, selectListCheckedAt, type ListSource } from '@/store/core/collections/lists';
+import { load } from '@/store/core/reads/load';
+import { useCollection } from './useCollection';
 import { useRead, type Loadable } from './useRead';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -15,7 +15,7 @@ export type PagedList<Item> = Loadable & {
 export function useList<Item extends Identified>(source: ListSource<Item>): PagedList<Item> {
   const { collection, listing } = source;
   const dispatch = useAppDispatch();
-  const items = useSaved(collection, (saved, now) => listed(listing, saved, now));
+  const items = useCollection(collection, (saved, now) => listed(listing, saved, now));
   const checkedAt = useAppSelector((state) => selectListCheckedAt(state, source, items));
   const cursor = useAppSelector((state) => collection.select(state).cursors[listing.key] ?? null);
   const nextRead = cursor && pageRead(source, cursor);

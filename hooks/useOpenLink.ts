@@ -1,4 +1,4 @@
-import { linkRequested } from '@/store/activity';
+import { linkRequested } from '@/store/core/pendingLink';
 import { useAppDispatch } from './useStore';
 
 export function useOpenLink(): (link: string) => void {

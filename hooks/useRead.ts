@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { Freshness, Problem } from '@/lib/rules/freshness';
-import { load, loadOnWaking, selectProblem, type Read } from '@/store/reads/load';
+import { load, loadOrRetry, selectProblem, type Read } from '@/store/core/reads/load';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 export type Loadable = Freshness & { refresh: () => Promise<unknown>; isGone?: boolean };
@@ -19,8 +19,8 @@ export function useRead(
 ): { problem: Problem | null; refresh: () => Promise<boolean> } {
   const dispatch = useAppDispatch();
   const isActive = useIsFocused() && isWanted;
-  const wakeUps = useAppSelector((state) => state.activity.wakeUps);
-  const start = useEffectEvent(() => void dispatch(loadOnWaking(read)));
+  const wakeUps = useAppSelector((state) => state.appState.refetchCount);
+  const start = useEffectEvent(() => void dispatch(loadOrRetry(read)));
 
   useEffect(() => {
     if (isActive) start();

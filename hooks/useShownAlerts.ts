@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { alertTexts } from '@/constants/texts/alerts';
 import { announce } from '@/lib/device/announce';
 import type { Alert } from '@/lib/rules/alerts/alert';
-import { alertsAnnounced, alertsShown } from '@/store/content/seen';
+import { alertsAnnounced, alertsShown } from '@/store/seen/slice';
 import { useAppStore } from './useStore';
 
 /** Remembers that these alerts were on screen, and reads each critical one out once. */

@@ -1,25 +1,37 @@
-import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit';
+import { configureStore, type Reducer, type ReducersMapObject } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
-import { launchSlices } from './launchSlices';
-import type { Disk, ReadAhead } from './persistence/persisted';
-import { ReplyOrder } from './reads/ReplyOrder';
-import { selectAlertsHadTheirTurn } from './state';
-import type { AppStore, RootState, Services } from './types';
+import { selectUserId } from './account/slice';
+import { persisted } from './core/persistence';
+import { ReplyOrder } from './core/reads/ReplyOrder';
+import type { StoredFormat } from './core/storedFormat';
+import { selectAreCachesRestored, selectIsAllRestored, slices } from './slices';
+import type { AppStore, RootState, ThunkExtra } from './types';
 
-export function createStore(readAhead: ReadAhead): AppStore {
-  const disk: Disk = { readAhead, failedWrites: new Set() };
-  const slices = launchSlices(disk, () => services.until(selectAlertsHadTheirTurn));
+function createReducers(failedWrites: Set<string>): ReducersMapObject<RootState> {
+  const entries = Object.entries(slices) as [string, { reducer: Reducer; format?: StoredFormat<unknown> }][];
+  return Object.fromEntries(
+    entries.map(([name, { reducer, format }]) => [
+      name,
+      format ? persisted(name, reducer, format, failedWrites) : reducer,
+    ]),
+  ) as ReducersMapObject<RootState>;
+}
 
-  const services: Services = {
-    flights: new Map(),
+export function createStore(): AppStore {
+  const failedWrites = new Set<string>();
+  const extra: ThunkExtra = {
+    inFlight: new Map(),
     replyOrder: new ReplyOrder(),
-    saveNow: () => persistor.flush().then(() => disk.failedWrites),
+    currentUserId: () => selectUserId(store.getState()),
+    saveNow: () => persistor.flush().then(() => failedWrites),
+    cachesRestored: () => extra.until(selectAreCachesRestored),
+    allRestored: () => extra.until(selectIsAllRestored),
     until: (condition) =>
       new Promise((resolve) => {
-        const stop = store.subscribe(check);
+        const unsubscribe = store.subscribe(check);
         function check(): void {
           if (!condition(store.getState())) return;
-          stop();
+          unsubscribe();
           resolve();
         }
         check();
@@ -27,20 +39,13 @@ export function createStore(readAhead: ReadAhead): AppStore {
   };
 
   const store = configureStore({
-    reducer: combineReducers(slices) as unknown as Reducer<RootState>,
+    reducer: createReducers(failedWrites),
     // The development checks walk the whole state on every action, which long lists make slow.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
+      defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false }),
     devTools: __DEV__,
   });
   const persistor = persistStore(store);
 
-  return {
-    ...store,
-    saveNow: services.saveNow,
-    addSlices(more) {
-      store.replaceReducer(combineReducers(Object.assign(slices, { ...more(disk), ...slices })));
-      persistor.persist();
-    },
-  };
+  return { ...store, saveNow: extra.saveNow, allRestored: extra.allRestored };
 }

@@ -3,13 +3,13 @@ import { AccountDetail } from '@/components/account/AccountDetail';
 import { SignInForm } from '@/components/account/SignInForm';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { accountTexts } from '@/constants/texts/account';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { useAppSelector } from '@/hooks/useStore';
-import { isRestored } from '@/store/persistence/persisted';
+import { isRestored } from '@/store/core/persistence';
 import { FormScreen } from '../navigation/FormScreen';
 
 export function SignInScreen(): ReactElement {
-  const tell = useTell();
+  const showToast = useShowToast();
   const account = useAppSelector((state) => state.account);
   return (
     <FormScreen title={account.user ? accountTexts.title : accountTexts.signIn}>
@@ -19,7 +19,7 @@ export function SignInScreen(): ReactElement {
         return (
           <SignInForm
             onSignedIn={() => {
-              tell(accountTexts.signedIn, 'good');
+              showToast(accountTexts.signedIn, 'good');
               close();
             }}
           />

@@ -3,7 +3,7 @@ import { LoadState } from '@/components/ui/LoadState';
 import { Scroll } from '@/components/ui/Scroll';
 import { useItem } from '@/hooks/useItem';
 import type { Identified } from '@/lib/rules/values';
-import type { ItemSource } from '@/store/collections/items';
+import type { ItemSource } from '@/store/core/collections/items';
 import { Screen } from './Screen';
 
 type Props<Item> = { title: string; source: ItemSource<Item>; id: string; children: (item: Item) => ReactNode };

@@ -6,30 +6,39 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement, useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { createElement, useCallback, useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Scroll } from '@/components/ui/Scroll';
 import { settings } from '@/constants/settings';
-import { commonTexts } from '@/constants/texts/common';
 import { usePalette } from '@/hooks/usePalette';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
-import { linkTaken } from '@/store/activity';
-import { selectAreCachesRestored } from '@/store/state';
+import { hideSplash } from '@/lib/device/splash';
+import { linkTaken } from '@/store/core/pendingLink';
+import { selectAreCachesRestored } from '@/store/slices';
 import { actionToOpen, linking, linkOf, routeOf } from './linking';
-import { isTab, routes, stackName, tabs, type RouteName, type RouteParams, type Tab } from './routes';
+import { isTab, routes, stackName, tabs, type RouteName, type StackParamList, type Tab } from './routes';
 import { Screen } from './Screen';
 import { screens } from './screens';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
-const Stack = createNativeStackNavigator();
+const Stack = createNativeStackNavigator<StackParamList>();
 
 const bare = { headerShown: false };
-const innerRoutes = Object.keys(routes).filter((name) => !isTab(name));
+const innerRoutes = (Object.keys(routes) as RouteName[]).filter((name) => !isTab(name));
 
-function RoutedScreen({ route }: { route: { name: string; params?: object } }): ReactElement {
-  const isRestored = useAppSelector((state) => route.name === 'dashboard' || selectAreCachesRestored(state));
-  const { id = '', topic } = (route.params ?? {}) as RouteParams;
-  if (!isRestored) return <Screen title={commonTexts.loading} />;
-  return createElement(screens[route.name as RouteName](), { id: String(id).toLowerCase(), topic });
+function RoutedScreen({ route }: { route: { name: RouteName; params?: object } }): ReactElement {
+  const isRestored = useAppSelector(selectAreCachesRestored);
+  // Only when storage is slower than the splash screen's time limit.
+  if (!isRestored)
+    return (
+      <Screen title={settings.townName}>
+        <Scroll>
+          <Placeholder />
+        </Scroll>
+      </Screen>
+    );
+  return createElement(screens[route.name]() as ComponentType<object>, route.params);
 }
 
 function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
@@ -52,14 +61,14 @@ const TabStack = ({ tab }: { tab: Tab }): ReactElement => (
   </Stack.Navigator>
 );
 
-export function Navigation({ onReady }: { onReady: () => void }): ReactElement {
+export function Navigation(): ReactElement {
   const store = useAppStore();
   const navigation = useNavigationContainerRef<ParamListBase>();
   const { page } = usePalette();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }), [page]);
 
   const takePendingLink = useCallback(() => {
-    const link = store.getState().activity.pendingLink;
+    const link = store.getState().pendingLink;
     const current = link !== null && navigation.isReady() && navigation.getCurrentRoute();
     if (!current) return;
     store.dispatch(linkTaken());
@@ -74,7 +83,7 @@ export function Navigation({ onReady }: { onReady: () => void }): ReactElement {
       theme={theme}
       onReady={() => {
         takePendingLink();
-        onReady();
+        hideSplash();
       }}
       documentTitle={{ formatter: () => settings.townName }}
     >

@@ -11,7 +11,7 @@ import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { TAB_BAR_HEIGHT, useTabBarLift } from '@/hooks/useLayout';
 import { useAppSelector } from '@/hooks/useStore';
 import { spoken } from '@/lib/rules/phrases';
-import { selectCount } from '@/store/content/dashboard';
+import { selectCount } from '@/store/dashboard/selectors';
 import { tabs, type Tab } from './routes';
 
 const icons: Record<Tab, IconName> = {

@@ -14,11 +14,19 @@ import { isTab, routes, stackName, type RouteName } from './routes';
 type Route = { name: string; params?: object; path?: string };
 
 // Flat, because a detail has the same link whichever tab's stack it was opened in.
-const config = { screens: Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path.slice(1)])) };
+const config = {
+  screens: Object.fromEntries(
+    Object.entries(routes).map(([name, { path }]) => [
+      name,
+      { path: path.slice(1), parse: { id: (id: string) => id.toLowerCase() } },
+    ]),
+  ),
+};
 
+/** Drops any query, which would otherwise become the screen's props. */
 export function routeOf(link: string): Route {
   try {
-    return getStateFromPath(link, config)?.routes[0] ?? { name: 'dashboard' };
+    return getStateFromPath(link.replace(/[?#].*/, ''), config)?.routes[0] ?? { name: 'dashboard' };
   } catch {
     // A link cut off in the middle of a percent escape.
     return { name: 'notFound' };

@@ -36,7 +36,19 @@ export const routes = {
 
 export type Tab = (typeof tabs)[number];
 export type RouteName = keyof typeof routes;
-export type RouteParams = { id: string; topic: Topic };
+
+type ParamsByRoute = Record<
+  'event' | 'alert' | 'newsItem' | 'survey' | 'report' | 'reportEditor' | 'inboxReport',
+  { id: string }
+> &
+  Record<'staffList' | 'staffCreator', { topic: Topic }> & { staffEditor: { topic: Topic; id: string } };
+
+/** A screen's props are its route's parameters. */
+export type ScreenProps<Name extends RouteName> = Name extends keyof ParamsByRoute ? ParamsByRoute[Name] : object;
+
+export type StackParamList = {
+  [Name in RouteName]: Name extends keyof ParamsByRoute ? ParamsByRoute[Name] : undefined;
+};
 
 export const isTab = (name: string): name is Tab => tabs.includes(name as Tab);
 

@@ -24,10 +24,10 @@ import { DashboardScreen } from '../tabs/DashboardScreen';
 import { EventsScreen } from '../tabs/EventsScreen';
 import { MoreScreen } from '../tabs/MoreScreen';
 import { NewsScreen } from '../tabs/NewsScreen';
-import type { RouteName, RouteParams } from './routes';
+import type { RouteName, ScreenProps } from './routes';
 
 // Functions, so that a screen's module runs only when that screen is first opened.
-export const screens: Record<RouteName, () => ComponentType<RouteParams>> = {
+export const screens: { [Name in RouteName]: () => ComponentType<ScreenProps<Name>> } = {
   dashboard: () => DashboardScreen,
   events: () => EventsScreen,
   alerts: () => AlertsScreen,

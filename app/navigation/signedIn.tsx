@@ -9,21 +9,26 @@ import { reportTexts } from '@/constants/texts/reports';
 import { staffTexts } from '@/constants/texts/staff';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppSelector } from '@/hooks/useStore';
-import { useCheckedUser } from '@/hooks/useUser';
+import { useRefreshedUser } from '@/hooks/useUser';
 import type { User } from '@/lib/rules/account/user';
-import { isRestored } from '@/store/persistence/persisted';
-import type { RouteParams } from './routes';
+import { isRestored } from '@/store/core/persistence';
+import type { RouteName, ScreenProps } from './routes';
 import { Screen } from './Screen';
 
-type PrivateScreen = ComponentType<RouteParams & { user: User }>;
+type PrivateScreen<Name extends RouteName> = ComponentType<ScreenProps<Name> & { user: User }>;
 
-export const forStaff = (roles: User['role'][], Private: PrivateScreen): ComponentType<RouteParams> =>
-  signedIn(Private, roles);
+export const forStaff = <Name extends RouteName>(
+  roles: User['role'][],
+  Private: PrivateScreen<Name>,
+): ComponentType<ScreenProps<Name>> => signedIn<Name>(Private, roles);
 
 /** Only explains: it is the database that refuses. Without `roles`, any account will do. */
-export function signedIn(Private: PrivateScreen, roles?: User['role'][]): ComponentType<RouteParams> {
-  return function SignedIn(params: RouteParams): ReactElement {
-    const user = useCheckedUser(roles !== undefined);
+export function signedIn<Name extends RouteName>(
+  Private: PrivateScreen<Name>,
+  roles?: User['role'][],
+): ComponentType<ScreenProps<Name>> {
+  return function SignedIn(params: ScreenProps<Name>): ReactElement {
+    const user = useRefreshedUser(roles !== undefined);
     const isKnown = useAppSelector((state) => isRestored(state.account));
     const openLink = useOpenLink();
     if (user && (!roles || roles.includes(user.role)))

@@ -4,7 +4,7 @@ import { moreTexts } from '@/constants/texts/more';
 import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
 import { fullDate } from '@/lib/rules/timeLabels';
-import { declarationRead } from '@/store/content/bodyReads';
+import { declarationRead } from '@/store/pages/sources';
 import { Screen } from '../navigation/Screen';
 
 export function AccessibilityScreen(): ReactElement {

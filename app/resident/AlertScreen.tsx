@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { AlertDetail } from '@/components/alerts/AlertDetail';
 import { alertTexts } from '@/constants/texts/alerts';
-import { alertSource } from '@/store/content/sources';
-import type { RouteParams } from '../navigation/routes';
+import { alertSource } from '@/store/alerts/sources';
+import type { ScreenProps } from '../navigation/routes';
 import { ItemScreen } from '../navigation/ItemScreen';
 
-export const AlertScreen = ({ id }: RouteParams): ReactElement => (
+export const AlertScreen = ({ id }: ScreenProps<'alert'>): ReactElement => (
   <ItemScreen title={alertTexts.title} source={alertSource} id={id}>
     {(alert) => <AlertDetail alert={alert} />}
   </ItemScreen>

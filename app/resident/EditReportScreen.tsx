@@ -2,11 +2,11 @@ import { ReportEditor } from '@/components/reports/ReportEditor';
 import { LoadState } from '@/components/ui/LoadState';
 import { reportTexts } from '@/constants/texts/reports';
 import { useItem } from '@/hooks/useItem';
-import { myReportSource } from '@/store/account/reports';
+import { myReportSource } from '@/store/reports/actions';
 import { FormScreen } from '../navigation/FormScreen';
 import { signedIn } from '../navigation/signedIn';
 
-export const EditReportScreen = signedIn(function EditReport({ id, user }) {
+export const EditReportScreen = signedIn<'reportEditor'>(function EditReport({ id, user }) {
   const state = useItem(myReportSource(user.id), id);
   return (
     <FormScreen title={reportTexts.editTitle}>

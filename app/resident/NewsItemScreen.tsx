@@ -3,11 +3,11 @@ import { NewsArticle } from '@/components/news/NewsArticle';
 import { ArticlePage } from '@/components/ui/RichText';
 import { newsTexts } from '@/constants/texts/news';
 import { useItem } from '@/hooks/useItem';
-import { newsItemSource } from '@/store/content/sources';
-import type { RouteParams } from '../navigation/routes';
+import { newsItemSource } from '@/store/news/sources';
+import type { ScreenProps } from '../navigation/routes';
 import { Screen } from '../navigation/Screen';
 
-export function NewsItemScreen({ id }: RouteParams): ReactElement {
+export function NewsItemScreen({ id }: ScreenProps<'newsItem'>): ReactElement {
   const state = useItem(newsItemSource, id);
   return (
     <Screen title={newsTexts.title} onRefresh={state.isGone ? undefined : state.refresh}>

@@ -4,7 +4,7 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { Scroll } from '@/components/ui/Scroll';
 import { notificationTexts } from '@/constants/texts/notifications';
 import { useAppSelector } from '@/hooks/useStore';
-import { isRestored } from '@/store/persistence/persisted';
+import { isRestored } from '@/store/core/persistence';
 import { Screen } from '../navigation/Screen';
 
 export function NotificationsScreen(): ReactElement {

@@ -8,11 +8,11 @@ import { reportTexts } from '@/constants/texts/reports';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppDispatch } from '@/hooks/useStore';
 import { isLocked } from '@/lib/rules/reports/transitions';
-import { deleteReport, myReportSource } from '@/store/account/reports';
+import { deleteReport, myReportSource } from '@/store/reports/actions';
 import { ItemScreen } from '../navigation/ItemScreen';
 import { signedIn } from '../navigation/signedIn';
 
-export const ReportScreen = signedIn(function MyReport({ id, user }) {
+export const ReportScreen = signedIn<'report'>(function MyReport({ id, user }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const openLink = useOpenLink();

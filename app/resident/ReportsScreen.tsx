@@ -7,12 +7,12 @@ import { reportTexts } from '@/constants/texts/reports';
 import { useList } from '@/hooks/useList';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppSelector } from '@/hooks/useStore';
-import { myReportList } from '@/store/account/reports';
+import { myReportList } from '@/store/reports/actions';
 import { selectOutboxOf } from '@/store/outbox/slice';
 import { ListScreen } from '../navigation/ListScreen';
 import { signedIn } from '../navigation/signedIn';
 
-export const ReportsScreen = signedIn(function MyReports({ user }) {
+export const ReportsScreen = signedIn<'reports'>(function MyReports({ user }) {
   const openLink = useOpenLink();
   const list = useList(myReportList(user.id));
   const unsent = useAppSelector((state) => selectOutboxOf(state, user.id), shallowEqual);

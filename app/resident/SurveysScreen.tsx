@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ListedSurvey } from '@/components/surveys/ListedSurvey';
 import { surveyTexts } from '@/constants/texts/surveys';
 import { useChainedLists } from '@/hooks/useList';
-import { surveyLists } from '@/store/content/sources';
+import { surveyLists } from '@/store/surveys/sources';
 import { ListScreen } from '../navigation/ListScreen';
 
 export function SurveysScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { newId } from '@/lib/device/ids';
 import { FormScreen } from '../navigation/FormScreen';
 import { forStaff } from '../navigation/signedIn';
 
-export const CreateScreen = forStaff(['editor'], function Create({ topic, user }) {
+export const CreateScreen = forStaff<'staffCreator'>(['editor'], function Create({ topic, user }) {
   // Chosen once, so saving again after a lost reply makes no second item.
   const [id] = useState(newId);
   return (

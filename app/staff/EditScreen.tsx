@@ -10,7 +10,7 @@ import { FormScreen } from '../navigation/FormScreen';
 import { Screen } from '../navigation/Screen';
 import { forStaff } from '../navigation/signedIn';
 
-export const EditScreen = forStaff(['editor'], function Edit({ topic, id, user }) {
+export const EditScreen = forStaff<'staffEditor'>(['editor'], function Edit({ topic, id, user }) {
   const state = useItem(editableSource(user.id, topic), id);
   // Once the form is up it stays, with its text, even if someone else publishes or deletes the item.
   const [hasForm, setHasForm] = useState(false);

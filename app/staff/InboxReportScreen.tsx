@@ -6,11 +6,11 @@ import { inboxTexts } from '@/constants/texts/staff';
 import { useItem } from '@/hooks/useItem';
 import { useAppDispatch } from '@/hooks/useStore';
 import { needsReply, reportMoves } from '@/lib/rules/reports/transitions';
-import { answerReport, inboxSource } from '@/store/staff/dispatcher';
+import { replyToReport, inboxSource } from '@/store/reports/inbox';
 import { FormScreen } from '../navigation/FormScreen';
 import { forStaff } from '../navigation/signedIn';
 
-export const InboxReportScreen = forStaff(['dispatcher'], function InboxReport({ id, user }) {
+export const InboxReportScreen = forStaff<'inboxReport'>(['dispatcher'], function InboxReport({ id, user }) {
   const dispatch = useAppDispatch();
   const { item: report, ...state } = useItem(inboxSource(user.id), id);
   return (
@@ -26,7 +26,7 @@ export const InboxReportScreen = forStaff(['dispatcher'], function InboxReport({
               names={reportTexts.statuses}
               textLabel={inboxTexts.reply}
               needsText={needsReply}
-              onSave={(status, reply) => dispatch(answerReport(user.id, report, status, reply))}
+              onSave={(status, reply) => dispatch(replyToReport(user.id, report, status, reply))}
             />
           )}
         </>

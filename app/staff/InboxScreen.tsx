@@ -2,11 +2,11 @@ import { ReportRow } from '@/components/reports/ReportRow';
 import { links } from '@/constants/links';
 import { inboxTexts } from '@/constants/texts/staff';
 import { useChainedLists } from '@/hooks/useList';
-import { inboxList } from '@/store/staff/dispatcher';
+import { inboxList } from '@/store/reports/inbox';
 import { ListScreen } from '../navigation/ListScreen';
 import { forStaff } from '../navigation/signedIn';
 
-export const InboxScreen = forStaff(['dispatcher'], function Inbox({ user }) {
+export const InboxScreen = forStaff<'inbox'>(['dispatcher'], function Inbox({ user }) {
   return (
     <ListScreen
       title={inboxTexts.title}

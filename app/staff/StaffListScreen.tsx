@@ -9,7 +9,7 @@ import { staffList } from '@/store/staff/editor';
 import { ListScreen } from '../navigation/ListScreen';
 import { forStaff } from '../navigation/signedIn';
 
-export const StaffListScreen = forStaff(['editor'], function StaffList({ topic, user }) {
+export const StaffListScreen = forStaff<'staffList'>(['editor'], function StaffList({ topic, user }) {
   const openLink = useOpenLink();
   return (
     <ListScreen

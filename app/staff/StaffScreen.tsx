@@ -10,7 +10,7 @@ import { topics } from '@/lib/rules/topics';
 import { Screen } from '../navigation/Screen';
 import { forStaff } from '../navigation/signedIn';
 
-export const StaffScreen = forStaff(['editor', 'dispatcher'], function StaffHub({ user }) {
+export const StaffScreen = forStaff<'staff'>(['editor', 'dispatcher'], function StaffHub({ user }) {
   return (
     <Screen title={staffTexts.title}>
       <Scroll>

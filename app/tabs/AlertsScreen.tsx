@@ -10,7 +10,7 @@ import { useList } from '@/hooks/useList';
 import { useNoAlertsLine } from '@/hooks/useNoAlertsLine';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
 import { rankAlerts } from '@/lib/rules/alerts/ranking';
-import { alertLists } from '@/store/content/sources';
+import { alertLists } from '@/store/alerts/sources';
 import { ListScreen } from '../navigation/ListScreen';
 
 export function AlertsScreen(): ReactElement {

@@ -6,7 +6,7 @@ import { commonTexts } from '@/constants/texts/common';
 import { eventTexts } from '@/constants/texts/events';
 import { useList } from '@/hooks/useList';
 import type { CategoryFilter, Period } from '@/lib/rules/events/event';
-import { eventList } from '@/store/content/sources';
+import { eventList } from '@/store/events/sources';
 import { ListScreen } from '../navigation/ListScreen';
 
 export function EventsScreen(): ReactElement {

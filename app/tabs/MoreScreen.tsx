@@ -15,11 +15,11 @@ import { notificationTexts } from '@/constants/texts/notifications';
 import { reportTexts } from '@/constants/texts/reports';
 import { staffTexts } from '@/constants/texts/staff';
 import { surveyTexts } from '@/constants/texts/surveys';
-import { useCheckedUser } from '@/hooks/useUser';
+import { useRefreshedUser } from '@/hooks/useUser';
 import { Screen } from '../navigation/Screen';
 
 export function MoreScreen(): ReactElement {
-  const user = useCheckedUser();
+  const user = useRefreshedUser();
   const [dialog, signOut] = useSignOut();
   return (
     <Screen title={commonTexts.tabs.more}>

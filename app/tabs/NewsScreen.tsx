@@ -3,7 +3,7 @@ import { NewsRow } from '@/components/news/NewsRow';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { newsTexts } from '@/constants/texts/news';
 import { useList } from '@/hooks/useList';
-import { newsList } from '@/store/content/sources';
+import { newsList } from '@/store/news/sources';
 import { ListScreen } from '../navigation/ListScreen';
 
 export function NewsScreen(): ReactElement {

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { accountTexts } from '@/constants/texts/account';
 import { commonTexts } from '@/constants/texts/common';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch } from '@/hooks/useStore';
 import { sendCode } from '@/lib/queries/account';
 import { codeSchema, emailSchema } from '@/lib/rules/account/signIn';
@@ -49,10 +49,11 @@ function CodeStep({
   onBack: () => void;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const tell = useTell();
+  const showToast = useShowToast();
   const form = useCheckedForm(v.object({ code: codeSchema }), { defaultValues: { code: '' } });
   const verify = (): Promise<void> => form.submit(({ code }) => dispatch(signIn(email, code)).then(onSignedIn));
-  const resend = (): Promise<void> => form.attempt(() => sendCode(email).then(() => tell(accountTexts.resent, 'good')));
+  const resend = (): Promise<void> =>
+    form.attempt(() => sendCode(email).then(() => showToast(accountTexts.resent, 'good')));
   return (
     <FormProvider {...form}>
       <Headline title={accountTexts.heading} text={accountTexts.codeSent(email)} />

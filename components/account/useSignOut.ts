@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { accountTexts } from '@/constants/texts/account';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { signOut } from '@/store/account/actions';
 import { selectUserId } from '@/store/account/slice';
@@ -9,14 +9,14 @@ import { useDialog } from '../ui/Dialog';
 
 export function useSignOut(): [dialog: ReactElement | null, signOut: () => Promise<void>] {
   const dispatch = useAppDispatch();
-  const tell = useTell();
+  const showToast = useShowToast();
   const unsent = useAppSelector((state) => selectOutboxOf(state, selectUserId(state)).length);
   const [dialog, confirm] = useDialog();
 
   async function warnAndSignOut(): Promise<void> {
     if (unsent > 0 && !(await confirm(accountTexts.unsent(unsent)))) return;
     await dispatch(signOut());
-    tell(accountTexts.signedOut, 'good');
+    showToast(accountTexts.signedOut, 'good');
   }
 
   return [dialog, warnAndSignOut];

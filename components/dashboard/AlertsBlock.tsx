@@ -1,19 +1,19 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { links } from '@/constants/links';
 import { dashboardTexts } from '@/constants/texts/dashboard';
-import { useSaved } from '@/hooks/useSaved';
+import { useCollection } from '@/hooks/useCollection';
 import { useNoAlertsLine } from '@/hooks/useNoAlertsLine';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
 import { currentAlerts } from '@/lib/rules/alerts/listings';
-import { foldAlerts, mostUrgent, rankAlerts } from '@/lib/rules/alerts/ranking';
+import { foldAlerts, rankAlerts } from '@/lib/rules/alerts/ranking';
 import { listed } from '@/lib/rules/listing';
-import { alertsFoldToggled } from '@/store/activity';
-import { alerts } from '@/store/content/collections';
-import { selectCount, selectDashboardFreshness } from '@/store/content/dashboard';
+import { alerts } from '@/store/alerts/slice';
+import { selectAreAlertsIncomplete, selectCount, selectDashboardFreshness } from '@/store/dashboard/selectors';
 import { AlertRow } from '../alerts/AlertRow';
 import { CriticalAlertCard } from '../alerts/CriticalAlertCard';
+import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Text } from '../ui/Text';
@@ -36,17 +36,18 @@ const LastRow = (props: Action & { label: string; 'aria-expanded'?: boolean }): 
   </Touch>
 );
 
-export const AlertsBlock = memo(function AlertsBlock({ isWhole }: { isWhole: boolean }): ReactElement {
-  const dispatch = useAppDispatch();
-  const isUnfolded = useAppSelector((state) => state.activity.areAlertsUnfolded);
-  const ranked = useSaved(alerts, (saved, now) => rankAlerts(listed(currentAlerts, saved, now), now));
+export const AlertsBlock = memo(function AlertsBlock(): ReactElement {
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const isIncomplete = useAppSelector(selectAreAlertsIncomplete);
+  const ranked = useCollection(alerts, (saved, now) => rankAlerts(listed(currentAlerts, saved, now), now));
   const notHeld = useAppSelector((state) => selectCount(state, 'alerts') ?? 0) - ranked.length;
-  const { critical, others, folded } = foldAlerts(isWhole ? ranked : mostUrgent(ranked));
+  const { critical, others, folded } = foldAlerts(ranked);
   const rows = isUnfolded ? [...others, ...folded] : others;
-  useShownAlerts(isWhole ? [...critical, ...rows] : []);
+  useShownAlerts([...critical, ...rows]);
 
   return (
     <Block topic="alerts" isEmpty={ranked.length === 0} emptyLine={<NoAlerts />}>
+      {isIncomplete && <Callout icon="alert-circle" tone="warning" text={texts.incomplete} />}
       {critical.map((alert) => (
         <CriticalAlertCard key={alert.id} alert={alert} />
       ))}
@@ -59,7 +60,7 @@ export const AlertsBlock = memo(function AlertsBlock({ isWhole }: { isWhole: boo
             <LastRow
               label={isUnfolded ? texts.showFewer : texts.showMore(folded.length)}
               aria-expanded={isUnfolded}
-              onPress={() => void dispatch(alertsFoldToggled())}
+              onPress={() => setIsUnfolded(!isUnfolded)}
             />
           )}
         </Card>

@@ -3,7 +3,7 @@ import { links } from '@/constants/links';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Topic } from '@/lib/rules/topics';
-import { selectCount } from '@/store/content/dashboard';
+import { selectCount } from '@/store/dashboard/selectors';
 import { topicLook } from '../topicLook';
 import { Card } from '../ui/Card';
 import { Contained } from '../ui/Contained';

@@ -6,7 +6,7 @@ import { shortCount } from '@/constants/texts/numbers';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTextScale } from '@/lib/device/textScale';
 import { topics, type Topic } from '@/lib/rules/topics';
-import { selectCount } from '@/store/content/dashboard';
+import { selectCount } from '@/store/dashboard/selectors';
 import { topicLook } from '../topicLook';
 import { Text } from '../ui/Text';
 import { Tile } from '../ui/Tile';
@@ -41,17 +41,13 @@ function CountTile({ topic, isCompact }: { topic: Topic; isCompact: boolean }): 
   );
 }
 
-export const CountTiles = memo(function CountTiles({ isFilled }: { isFilled: boolean }): ReactElement {
+export const CountTiles = memo(function CountTiles(): ReactElement {
   const isCompact = useWindowDimensions().width / useTextScale() >= ROOM_FOR_FOUR;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {topics.map((topic) =>
-        isFilled ? (
-          <CountTile key={topic} topic={topic} isCompact={isCompact} />
-        ) : (
-          <View key={topic} className={outline(isCompact)} />
-        ),
-      )}
+      {topics.map((topic) => (
+        <CountTile key={topic} topic={topic} isCompact={isCompact} />
+      ))}
     </View>
   );
 });

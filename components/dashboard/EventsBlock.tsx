@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { useSaved } from '@/hooks/useSaved';
+import { useCollection } from '@/hooks/useCollection';
 import { nextEvents } from '@/lib/rules/events/nextEvents';
-import { events } from '@/store/content/collections';
+import { events } from '@/store/events/slice';
 import { EventRow } from '../events/EventRow';
 import { RowsBlock } from './Block';
 
 export const EventsBlock = memo(function EventsBlock(): ReactElement {
-  const next = useSaved(events, nextEvents);
+  const next = useCollection(events, nextEvents);
   return (
     <RowsBlock
       topic="events"

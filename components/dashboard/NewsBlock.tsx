@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { useSaved } from '@/hooks/useSaved';
+import { useCollection } from '@/hooks/useCollection';
 import { latestNews } from '@/lib/rules/news/listings';
-import { news } from '@/store/content/collections';
+import { news } from '@/store/news/slice';
 import { NewsRow } from '../news/NewsRow';
 import { RowsBlock } from './Block';
 
 export const NewsBlock = memo(function NewsBlock(): ReactElement {
-  const latest = useSaved(news, latestNews);
+  const latest = useCollection(news, latestNews);
   return (
     <RowsBlock
       topic="news"

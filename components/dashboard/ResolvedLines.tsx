@@ -2,14 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { links } from '@/constants/links';
 import { dashboardTexts } from '@/constants/texts/dashboard';
-import { useSaved } from '@/hooks/useSaved';
+import { useCollection } from '@/hooks/useCollection';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { alertTiming } from '@/lib/rules/alerts/labels';
 import { justResolvedAlerts } from '@/lib/rules/alerts/listings';
 import { listed } from '@/lib/rules/listing';
 import { dotted, spoken } from '@/lib/rules/phrases';
-import { alerts } from '@/store/content/collections';
-import { resolvedLineDismissed } from '@/store/content/seen';
+import { alerts } from '@/store/alerts/slice';
+import { resolvedAlertDismissed } from '@/store/seen/slice';
 import { Button } from '../ui/Button';
 import { IconLine } from '../ui/IconLine';
 import { Touch } from '../ui/Touch';
@@ -18,7 +18,7 @@ import { Touch } from '../ui/Touch';
 export const ResolvedLines = memo(function ResolvedLines(): ReactElement[] {
   const dispatch = useAppDispatch();
   const shownIds = useAppSelector((state) => state.seen.shownAlerts);
-  const lines = useSaved(alerts, (saved, now) =>
+  const lines = useCollection(alerts, (saved, now) =>
     listed(justResolvedAlerts, saved, now)
       .filter(({ id }) => shownIds.includes(id))
       .map((alert) => ({ id: alert.id, title: alert.title, text: dotted(alert.title, alertTiming(alert, now)) })),
@@ -32,7 +32,7 @@ export const ResolvedLines = memo(function ResolvedLines(): ReactElement[] {
         look="bare"
         icon="x"
         label={dashboardTexts.alerts.dismiss(title)}
-        onPress={() => dispatch(resolvedLineDismissed(id))}
+        onPress={() => dispatch(resolvedAlertDismissed(id))}
       />
     </View>
   ));

@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { dashboardTexts } from '@/constants/texts/dashboard';
-import { useSaved } from '@/hooks/useSaved';
+import { useCollection } from '@/hooks/useCollection';
 import { listed } from '@/lib/rules/listing';
 import { openSurveys } from '@/lib/rules/surveys/listings';
-import { surveys } from '@/store/content/collections';
+import { surveys } from '@/store/surveys/slice';
 import { SurveyCard } from '../surveys/SurveyCard';
 import { Card } from '../ui/Card';
 import { Block } from './Block';
 
 export const SurveysBlock = memo(function SurveysBlock(): ReactElement {
-  const open = useSaved(surveys, (saved, now) => listed(openSurveys, saved, now));
+  const open = useCollection(surveys, (saved, now) => listed(openSurveys, saved, now));
   return (
     <Block
       topic="surveys"

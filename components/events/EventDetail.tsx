@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { eventTexts } from '@/constants/texts/events';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { addToCalendar } from '@/lib/device/calendar';
 import { pictureUrl } from '@/lib/queries/pictures';
 import type { TownEvent } from '@/lib/rules/events/event';
@@ -13,11 +13,11 @@ import { Picture } from '../ui/Picture';
 import { Pill } from '../ui/Pill';
 
 export function EventDetail({ event }: { event: TownEvent }): ReactElement {
-  const tell = useTell();
+  const showToast = useShowToast();
 
   async function add(): Promise<void> {
     const outcome = await addToCalendar(event).catch(() => 'failed' as const);
-    tell(eventTexts.calendar[outcome], outcome === 'added' || outcome === 'downloaded' ? 'good' : 'warning');
+    showToast(eventTexts.calendar[outcome], outcome === 'added' || outcome === 'downloaded' ? 'good' : 'warning');
   }
 
   return (

@@ -7,14 +7,14 @@ import { pictureUrl } from '@/lib/queries/pictures';
 import type { TownEvent } from '@/lib/rules/events/event';
 import { eventTiming, isOnNow } from '@/lib/rules/events/labels';
 import { dotted, spoken } from '@/lib/rules/phrases';
-import { calendarLeaf } from '@/lib/rules/timeLabels';
+import { monthAndDay } from '@/lib/rules/timeLabels';
 import { Picture } from '../ui/Picture';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
 function DateTile({ time }: { time: number }): ReactElement {
-  const { month, day } = calendarLeaf(time);
+  const { month, day } = monthAndDay(time);
   return (
     <View className="min-h-12 min-w-11 items-center justify-center rounded-tile bg-festive-wash px-1">
       <Text size="pill" colour="festive" strong className="uppercase">

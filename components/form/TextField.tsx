@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldError } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useFace } from '../ui/Faces';
+import { fonts } from '@/lib/device/fonts';
 import { Field } from '../ui/Field';
 
 type Props = TextInputProps & { name: string; label: string; help?: string };
@@ -25,7 +25,7 @@ export function TextField({ name, label, help, ...input }: Props): ReactElement 
         onChangeText={(text) => onChange(isList ? text.split(/\r\n?|[\n\u2028]/) : text)}
         onBlur={onBlur}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        style={useFace('regular')}
+        style={fonts.regular}
         className={`rounded-tile border bg-field p-3 text-body text-ink ${error ? 'border-critical' : 'border-line'} ${input.multiline ? 'max-h-[320px] min-h-32' : 'min-h-12'}`}
       />
     </Field>

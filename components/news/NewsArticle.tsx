@@ -7,7 +7,7 @@ import { pictureUrl } from '@/lib/queries/pictures';
 import { newsRevision, type NewsItem } from '@/lib/rules/news/newsItem';
 import { dotted } from '@/lib/rules/phrases';
 import { fullDate } from '@/lib/rules/timeLabels';
-import { newsBodyRead, selectIsNewsBodyNeeded, selectNewsBody } from '@/store/content/bodyReads';
+import { newsBodyRead, selectIsNewsBodyNeeded, selectNewsBody } from '@/store/news/sources';
 import { Headline } from '../ui/Headline';
 import { ArticlePage } from '../ui/RichText';
 

@@ -16,7 +16,7 @@ export function NotificationSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const push = useAppSelector((state) => state.push);
   const isRegistered = useAppSelector(selectRegistration) === push.registeredAs;
-  const wakeUps = useAppSelector((state) => state.activity.wakeUps);
+  const wakeUps = useAppSelector((state) => state.appState.refetchCount);
   const [isRefused, setIsRefused] = useState(false);
   const hasTopics = push.topics.length > 0;
 

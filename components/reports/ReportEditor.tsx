@@ -3,13 +3,13 @@ import { FormProvider } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { reportTexts } from '@/constants/texts/reports';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUnsavedWork } from '@/hooks/useUnsavedWork';
 import { draftOf, reportDraftSchema, type ReportDraft } from '@/lib/rules/reports/draft';
 import type { Report } from '@/lib/rules/reports/report';
 import { isLocked } from '@/lib/rules/reports/transitions';
-import { editReport } from '@/store/account/reports';
+import { editReport } from '@/store/reports/actions';
 import { FormEnd } from '../form/FormEnd';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -25,13 +25,13 @@ export function ReportEditor({
   onDone: () => void;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const tell = useTell();
+  const showToast = useShowToast();
   const form = useCheckedForm(reportDraftSchema, { defaultValues: draftOf(report) });
   useUnsavedWork(form.isDirty);
 
   async function save(draft: ReportDraft): Promise<void> {
     await dispatch(editReport(userId, report, draft));
-    tell(reportTexts.saved, 'good');
+    showToast(reportTexts.saved, 'good');
     onDone();
   }
 

@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
 import { useContentForm } from '@/hooks/useContentForm';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUnsavedWork } from '@/hooks/useUnsavedWork';
 import type { Alert } from '@/lib/rules/alerts/alert';
@@ -24,7 +24,7 @@ type Props = { userId: string; subject: Subject; id: string; onDone: () => void 
 /** The one form frame of everything that an editor writes. */
 export function ContentEditor({ userId, subject, id, onDone }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const tell = useTell();
+  const showToast = useShowToast();
   const [dialog, confirm] = useDialog();
   const { form, save, outcomeOf } = useContentForm(userId, subject, id);
   const saved = useAppSelector((state) => state.editables.items[id]);
@@ -37,7 +37,7 @@ export function ContentEditor({ userId, subject, id, onDone }: Props): ReactElem
 
   async function finish(draft: Draft, newStatus?: ContentStatus): Promise<void> {
     await save(draft, newStatus);
-    tell(newStatus === kind.live ? staffTexts.published : staffTexts.saved, 'good');
+    showToast(newStatus === kind.live ? staffTexts.published : staffTexts.saved, 'good');
     onDone();
   }
 

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
 import { useFieldWork } from '@/hooks/useCheckedForm';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useUser } from '@/hooks/useUser';
 import { newId } from '@/lib/device/ids';
@@ -17,7 +17,7 @@ import { Picture } from '../ui/Picture';
 
 export function PictureField({ name }: { name: string }): ReactElement {
   const user = useUser();
-  const tell = useTell();
+  const showToast = useShowToast();
   const { field } = useController({ name });
   const inTurn = useFieldWork();
   const pick = usePhotoPicker();
@@ -32,7 +32,7 @@ export function PictureField({ name }: { name: string }): ReactElement {
       await uploadPicture(user.id, key, await readPhoto(uri));
       field.onChange(key);
     } catch (error) {
-      tell(staffTexts.pictureFailed(failureText(error)), 'warning');
+      showToast(staffTexts.pictureFailed(failureText(error)), 'warning');
     }
   }
 

@@ -5,7 +5,7 @@ import { limits } from '@/constants/limits';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { useUnsavedWork } from '@/hooks/useUnsavedWork';
 import { typedText } from '@/lib/rules/typedText';
 import { ChipsField } from '../form/ChoiceFields';
@@ -35,7 +35,7 @@ export function StatusControl<Status extends string>({
   needsText,
   onSave,
 }: Props<Status>): ReactElement {
-  const tell = useTell();
+  const showToast = useShowToast();
   const form = useCheckedForm(schema, { defaultValues: { move: KEEP, text: '' } });
   const options = {
     [KEEP]: staffTexts.status.keep(names[status]),
@@ -49,7 +49,7 @@ export function StatusControl<Status extends string>({
       if (!text && needsText?.(move)) return form.setError('text', { message: formTexts.refusals.reply_needed });
       await onSave(move === KEEP ? status : move, text);
       form.reset();
-      tell(staffTexts.saved, 'good');
+      showToast(staffTexts.saved, 'good');
     });
 
   return (

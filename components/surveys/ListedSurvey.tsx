@@ -5,8 +5,8 @@ import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
 import { resultsSummary } from '@/lib/rules/surveys/results';
 import { isOpen, type Survey } from '@/lib/rules/surveys/survey';
-import { itemRead } from '@/store/collections/items';
-import { resultsSource } from '@/store/content/sources';
+import { itemRead } from '@/store/core/collections/items';
+import { resultsSource } from '@/store/surveys/sources';
 import { SurveyCard } from './SurveyCard';
 
 /** A closed survey's totals no longer change, so they are fetched once, and never hold up the list. */

@@ -8,7 +8,6 @@ import { useAppSelector } from '@/hooks/useStore';
 import { spoken } from '@/lib/rules/phrases';
 import { surveyCaption, surveyDeadline } from '@/lib/rules/surveys/labels';
 import { isOpen, type Survey } from '@/lib/rules/surveys/survey';
-import { selectAreCachesRestored } from '@/store/state';
 import { Caption } from '../ui/Caption';
 import { IconLine } from '../ui/IconLine';
 import { Text } from '../ui/Text';
@@ -19,16 +18,13 @@ import { Touch } from '../ui/Touch';
 type Props = { survey: Survey; summary?: string };
 
 export const SurveyCard = memo(function SurveyCard({ survey, summary }: Props): ReactElement {
-  // Null at launch, when the card is drawn before her responses are read.
-  const hasResponded = useAppSelector((state) =>
-    selectAreCachesRestored(state) ? state.account.user !== null && survey.id in state.responses.items : null,
-  );
+  const hasResponded = useAppSelector((state) => state.account.user !== null && survey.id in state.responses.items);
   const { deadline, isStillOpen } = useClock((now) => ({
     deadline: surveyDeadline(survey, now),
     isStillOpen: isOpen(survey, now),
   }));
   const tone = isStillOpen ? 'good' : 'muted';
-  const canTakePart = isStillOpen && hasResponded === false;
+  const canTakePart = isStillOpen && !hasResponded;
   return (
     <Touch
       link={links.survey(survey.id)}

@@ -4,7 +4,7 @@ import { surveyTexts } from '@/constants/texts/surveys';
 import { useItem } from '@/hooks/useItem';
 import { dotted } from '@/lib/rules/phrases';
 import type { Results } from '@/lib/rules/surveys/results';
-import type { ItemSource } from '@/store/collections/items';
+import type { ItemSource } from '@/store/core/collections/items';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { LoadState } from '../ui/LoadState';

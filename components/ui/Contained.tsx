@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { commonTexts } from '@/constants/texts/common';
+import { logError } from '@/lib/device/log';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
@@ -10,7 +11,9 @@ const Broken = ({ resetErrorBoundary }: FallbackProps): ReactElement => (
   </Notice>
 );
 
-/** A part that fails to draw takes nothing else with it. */
+/** An error boundary: the rest of the screen stays when this part fails to render. */
 export const Contained = ({ children }: PropsWithChildren): ReactElement => (
-  <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>
+  <ErrorBoundary FallbackComponent={Broken} onError={(error) => logError('render', error)}>
+    {children}
+  </ErrorBoundary>
 );

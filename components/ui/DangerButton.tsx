@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
+import { logError } from '@/lib/device/log';
 import { failureText } from '@/lib/rules/failureText';
 import { Button } from './Button';
 import { useDialog } from './Dialog';
@@ -15,16 +16,17 @@ type Props = {
 
 /** For what cannot be undone: asks first, and says how it went. */
 export function DangerButton({ label, question, onConfirm, doneText, icon = 'trash-2' }: Props): ReactElement {
-  const tell = useTell();
+  const showToast = useShowToast();
   const [dialog, confirm] = useDialog();
 
   async function press(): Promise<void> {
     if (!(await confirm(question))) return;
     try {
       await onConfirm();
-      if (doneText) tell(doneText, 'good');
+      if (doneText) showToast(doneText, 'good');
     } catch (error) {
-      tell(failureText(error), 'warning');
+      logError(label.toLowerCase(), error);
+      showToast(failureText(error), 'warning');
     }
   }
 

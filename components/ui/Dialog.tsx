@@ -11,10 +11,10 @@ function Dialog({
   message,
   action,
   isSafe,
-  answer,
-}: Question & { answer: (isYes: boolean) => void }): ReactElement {
+  onClose,
+}: Question & { onClose: (isConfirmed: boolean) => void }): ReactElement {
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => onClose(false)}>
       <View className="flex-1 items-center justify-center bg-scrim px-4 py-16">
         <View className="max-h-full w-full max-w-[420px] rounded-card border border-line bg-card">
           <ScrollView tabIndex={0} contentContainerStyle={{ gap: 12, padding: 20, paddingBottom: 12 }}>
@@ -24,8 +24,8 @@ function Dialog({
             <Text>{message}</Text>
           </ScrollView>
           <View className="gap-3 px-5 pb-5 pt-2">
-            <Button look={isSafe ? 'solid' : 'danger'} label={action} onPress={() => answer(true)} />
-            <Button look="outline" label={commonTexts.cancel} onPress={() => answer(false)} />
+            <Button look={isSafe ? 'solid' : 'danger'} label={action} onPress={() => onClose(true)} />
+            <Button look="outline" label={commonTexts.cancel} onPress={() => onClose(false)} />
           </View>
         </View>
       </View>
@@ -33,11 +33,11 @@ function Dialog({
   );
 }
 
-/** Draw the dialog anywhere; `confirm` opens it and resolves to the answer. */
+/** Draw the dialog anywhere; `confirm` opens it and resolves to whether it was confirmed. */
 export function useDialog(): [dialog: ReactElement | null, confirm: (question: Question) => Promise<boolean>] {
   const [dialog, setDialog] = useState<ReactElement | null>(null);
   const confirm = (question: Question): Promise<boolean> =>
-    new Promise<boolean>((resolve) => setDialog(<Dialog {...question} answer={resolve} />)).finally(() =>
+    new Promise<boolean>((resolve) => setDialog(<Dialog {...question} onClose={resolve} />)).finally(() =>
       setDialog(null),
     );
   return [dialog, confirm];

@@ -1,7 +1,7 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { useFace } from './Faces';
+import { fonts } from '@/lib/device/fonts';
 import { textColours, type TextColour } from './tones';
 
 export type IconName = keyof typeof glyphs;
@@ -16,15 +16,14 @@ type Props = { name: IconName; size?: keyof typeof sizes; colour?: TextColour };
 
 /** Hidden from screen readers: the label of its card or button says what it means. */
 export function Icon({ name, size = 'medium', colour = 'ink' }: Props): ReactElement {
-  const face = useFace('icons');
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       className={`shrink-0 select-none ${sizes[size]} ${textColours[colour]}`}
-      style={face}
+      style={fonts.icons}
     >
-      {face && String.fromCodePoint(glyphs[name])}
+      {String.fromCodePoint(glyphs[name])}
     </Text>
   );
 }

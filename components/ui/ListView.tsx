@@ -5,7 +5,7 @@ import type { PagedList } from '@/hooks/useList';
 import type { Identified } from '@/lib/rules/values';
 import { Button } from './Button';
 import { Card } from './Card';
-import { LoadState, type Emptiness } from './LoadState';
+import { LoadState, type EmptyProps } from './LoadState';
 import { useScrollProps } from './Scroll';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -15,7 +15,7 @@ const LOOK_AHEAD = 5;
 export type ListViewProps<Item> = {
   list: PagedList<Item>;
   renderRow: (item: Item) => ReactElement;
-  empty: Emptiness | false;
+  empty: EmptyProps | false;
   header?: ReactNode;
   failedTitle?: string;
 };

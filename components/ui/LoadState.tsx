@@ -7,12 +7,12 @@ import type { IconName } from './Icon';
 import { Notice } from './Notice';
 import { Placeholder } from './Placeholder';
 
-export type Emptiness = { icon: IconName; title: string; help?: string };
+export type EmptyProps = { icon: IconName; title: string; help?: string };
 
 type Props = {
   of: Loadable;
   /** Given when there is nothing to list. It shows only once the server has said so. */
-  empty?: Emptiness | false;
+  empty?: EmptyProps | false;
   failedTitle?: string;
   offlineHelp?: string;
 };

@@ -26,7 +26,7 @@ type Props = {
 /** The placeholder lies underneath, so a slow, missing or broken picture moves nothing and holds nothing up. */
 export function Picture({ url, shape, icon, tone, label, isPrivate }: Props): ReactElement {
   // One that failed is tried again when the connection is back.
-  const attempt = useAppSelector((state) => `${state.activity.wakeUps} ${url}`);
+  const attempt = useAppSelector((state) => `${state.appState.refetchCount} ${url}`);
   const [failedAttempt, setFailedAttempt] = useState<string>();
   const meaning = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (

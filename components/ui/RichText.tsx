@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { useBottomSpace } from '@/hooks/useLayout';
-import { useTell } from '@/hooks/useTell';
+import { useShowToast } from '@/hooks/useShowToast';
 import { usePalette } from '@/hooks/usePalette';
 import type { Loadable } from '@/hooks/useRead';
 import { DocumentView } from '@/lib/device/DocumentView';
@@ -11,11 +11,11 @@ import { useTextScale } from '@/lib/device/textScale';
 import { pictureUrl } from '@/lib/queries/pictures';
 import { articleDocument, type Article } from '@/lib/rules/richText/articleDocument';
 import { isSafeLink } from '@/lib/rules/richText/safeHtml';
-import { LoadState, type Emptiness } from './LoadState';
+import { LoadState, type EmptyProps } from './LoadState';
 import { Scroll } from './Scroll';
 
 export function RichText({ title, caption, coverUrl, bodyHtml }: Article): ReactElement {
-  const tell = useTell();
+  const showToast = useShowToast();
   const palette = usePalette();
   const textScale = useTextScale();
   const bottomSpace = useBottomSpace();
@@ -29,13 +29,13 @@ export function RichText({ title, caption, coverUrl, bodyHtml }: Article): React
   );
 
   async function open(url: string): Promise<void> {
-    if (isSafeLink(url) && !(await openOutside(url))) tell(commonTexts.noAppForLink, 'warning');
+    if (isSafeLink(url) && !(await openOutside(url))) showToast(commonTexts.noAppForLink, 'warning');
   }
 
   return <DocumentView html={html} label={title} background={palette.page} onLink={(url) => void open(url)} />;
 }
 
-type Props = { article: Article | undefined; state: Loadable; empty?: Emptiness; heading?: ReactElement };
+type Props = { article: Article | undefined; state: Loadable; empty?: EmptyProps; heading?: ReactElement };
 
 /** A page that is one article. Until that is there, it shows `heading` and the reason. */
 export function ArticlePage({ article, state, empty, heading }: Props): ReactElement {

@@ -1,4 +1,4 @@
-import type { ComponentPropsWithRef, PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 import { useBusy } from '@/hooks/useBusy';
 import { useBottomSpace } from '@/hooks/useLayout';
@@ -28,20 +28,16 @@ export function useScrollProps(gap: number, onRefresh?: () => Promise<unknown>):
 // Except at the very top, where she must see what has arrived. A browser does all this by itself.
 const ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 16 };
 
-export type ScrollTies = Pick<ComponentPropsWithRef<typeof ScrollView>, 'ref' | 'onScroll' | 'scrollEventThrottle'>;
-
 type Props = PropsWithChildren<{
-  ties?: ScrollTies;
   onRefresh?: () => Promise<unknown>;
   /** Whether what she is reading stays put when something arrives above it. */
   keepsPlace?: boolean;
 }>;
 
-export function Scroll({ ties, onRefresh, keepsPlace, children }: Props): ReactElement {
+export function Scroll({ onRefresh, keepsPlace, children }: Props): ReactElement {
   return (
     <ScrollView
       {...useScrollProps(20, onRefresh)}
-      {...ties}
       automaticallyAdjustKeyboardInsets
       maintainVisibleContentPosition={keepsPlace ? ANCHOR : undefined}
     >

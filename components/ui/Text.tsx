@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { useFace } from './Faces';
+import { fonts } from '@/lib/device/fonts';
 import { textColours, type TextColour } from './tones';
 
 const sizes = {
@@ -34,7 +34,7 @@ export function Text({
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
       className={`min-w-0 ${sizes[size]} ${textColours[colour]} ${className}`}
-      style={useFace(strong || heading ? 'strong' : 'regular')}
+      style={strong || heading ? fonts.strong : fonts.regular}
     />
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFace } from './Faces';
 import { Icon, type IconName } from './Icon';
 import { fillOf, type Fill } from './tones';
 
@@ -21,11 +20,9 @@ export function Tile({
   shape?: keyof typeof shapes;
 }): ReactElement {
   const { background, colour } = fillOf(fill);
-  // The tile keeps its own size, so the first frame need not draw an empty icon.
-  const hasIcons = useFace('icons') !== undefined;
   return (
     <View className={`items-center justify-center ${shapes[shape].box} ${background}`}>
-      {hasIcons && <Icon name={icon} size={shapes[shape].icon} colour={colour} />}
+      <Icon name={icon} size={shapes[shape].icon} colour={colour} />
     </View>
   );
 }

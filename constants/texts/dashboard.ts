@@ -10,6 +10,7 @@ export const dashboardTexts = {
     empty: 'No current alerts',
     failed: 'Couldn’t check for alerts',
     emptyAsOf: (when: string): string => `No alerts as of ${when}`,
+    incomplete: 'This list is incomplete: an alert could not be read. Update the app if this stays.',
     showMore: (count: number): string => `Show ${count} more`,
     showFewer: 'Show fewer',
     notShown: (count: number): string => `${counted(count, 'more alert')} in the full list`,

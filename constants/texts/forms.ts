@@ -17,6 +17,7 @@ export const formTexts = {
     unreachable: 'Couldn’t reach the town’s server. Nothing you entered is lost: check your connection and try again.',
     noSession: 'Couldn’t confirm that you are signed in. Check your connection and try again.',
     server: 'The town’s server has a problem. Nothing you entered is lost: try again in a moment.',
+    app: 'This app ran into a problem. Nothing you entered is lost: try again.',
     refused: 'The town’s server did not accept this. Check what you entered.',
   },
   /** By the reason that the database, or the phone, gives. */

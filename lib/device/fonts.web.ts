@@ -1,18 +1,20 @@
+import regular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
+import strong from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
+import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
 import { StyleSheet } from 'react-native';
-import { fontFiles, type FaceStyles } from './fontFiles';
 
-// As one family with two weights, so an article's frame and the browser's own inputs can use it too.
-export async function loadFaces(): Promise<FaceStyles> {
-  const faces = [
-    new FontFace('Inter', `url("${fontFiles.regular}")`, { weight: '400' }),
-    new FontFace('Inter', `url("${fontFiles.strong}")`, { weight: '600' }),
-    new FontFace('feather', `url("${fontFiles.icons}")`),
-  ];
-  for (const face of faces) document.fonts.add(face);
-  await Promise.all(faces.map((face) => face.load()));
-  return StyleSheet.create({
-    regular: { fontFamily: 'Inter' },
-    strong: { fontFamily: 'Inter', fontWeight: '600' },
-    icons: { fontFamily: 'feather' },
-  });
+export const fonts = StyleSheet.create({
+  regular: { fontFamily: 'Inter, sans-serif' },
+  strong: { fontFamily: 'Inter, sans-serif', fontWeight: '600' },
+  icons: { fontFamily: 'Feather' },
+});
+
+/**
+ * One family with two weights, so an article's frame and the browser's inputs can use it too.
+ * Nothing waits for the files: the browser draws the text again when they arrive.
+ */
+export async function loadFonts(): Promise<void> {
+  document.fonts.add(new FontFace('Inter', `url("${regular}")`, { weight: '400', display: 'swap' }));
+  document.fonts.add(new FontFace('Inter', `url("${strong}")`, { weight: '600', display: 'swap' }));
+  document.fonts.add(new FontFace('Feather', `url("${icons}")`, { display: 'block' }));
 }

@@ -5,5 +5,3 @@ export async function openOutside(url: string): Promise<boolean> {
   window.open(url, '_blank', 'noopener,noreferrer');
   return true;
 }
-
-export const wasOpenedByLink = (): boolean => window.location.pathname !== '/';

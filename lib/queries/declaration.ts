@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { bodySchema, DECLARATION_SLUG, type Body } from '@/lib/rules/richText/body';
-import { askPublic } from './clients/publicClient';
+import { queryPublic } from './clients/publicClient';
 
 /** Empty until the town has written one. */
 export const fetchDeclaration = (): Promise<Body[]> =>
-  askPublic(v.array(bodySchema), (client) =>
+  queryPublic(v.array(bodySchema), (client) =>
     client.from('static_pages').select('id:slug, body_html, updated_at').eq('slug', DECLARATION_SLUG),
   );

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Page, Timed } from '@/lib/rules/listing';
 import { newsItemSchema, type NewsItem } from '@/lib/rules/news/newsItem';
 import { bodySchema, type Body } from '@/lib/rules/richText/body';
-import { askPublic } from './clients/publicClient';
+import { queryPublic } from './clients/publicClient';
 import { cursor, fetchPage } from './pages';
 
 export const fetchNews = (after?: NewsItem): Promise<Timed<Page<NewsItem>>> =>
@@ -17,6 +17,6 @@ export const fetchNewsItem = (id: string): Promise<Timed<Page<NewsItem>>> =>
 
 /** Empty when the item has been withdrawn. */
 export const fetchNewsBody = (id: string): Promise<Body[]> =>
-  askPublic(v.array(bodySchema), (client) =>
+  queryPublic(v.array(bodySchema), (client) =>
     client.from('news_items').select('id, body_html, updated_at').eq('id', id),
   );

@@ -1,12 +1,22 @@
 import * as v from 'valibot';
+import { logError } from '@/lib/device/log';
 import { Failure } from '@/lib/rules/failure';
 import type { Page, Timed } from '@/lib/rules/listing';
-import { instant, readableRows } from '@/lib/rules/values';
-import { askPublic, type Ask } from './clients/publicClient';
+import { instant } from '@/lib/rules/values';
+import { queryPublic, type RunQuery } from './clients/publicClient';
 
 export const rawPage = v.object({ rows: v.array(v.unknown()), more: v.boolean() });
 
 const identified = v.object({ id: v.string() });
+
+/** A row that cannot be read is logged and left out, and the others still count. */
+export function readableRows<Row>(schema: v.GenericSchema<unknown, Row>, rows: unknown[]): Row[] {
+  return rows.flatMap((row) => {
+    const parsed = v.safeParse(schema, row);
+    if (!parsed.success) logError('read a row', new v.ValiError(parsed.issues));
+    return parsed.success ? [parsed.output] : [];
+  });
+}
 
 export const readPage = <Item>(
   schema: v.GenericSchema<unknown, Item>,
@@ -14,17 +24,18 @@ export const readPage = <Item>(
 ): Page<Item> => ({
   items: readableRows(schema, rows),
   ids: readableRows(identified, rows).map(({ id }) => id),
+  rowCount: rows.length,
   more,
 });
 
-/** Calls one of the SQL functions that answer with a page of rows and the server's time. */
+/** Calls one of the SQL functions that return a page of rows and the server's time. */
 export async function fetchPage<Item>(
   schema: v.GenericSchema<unknown, Item>,
   sqlFunction: string,
   parameters: object,
-  ask: Ask = askPublic,
+  runQuery: RunQuery = queryPublic,
 ): Promise<Timed<Page<Item>>> {
-  const reply = await ask(v.object({ ...rawPage.entries, serverTime: instant }), (client) =>
+  const reply = await runQuery(v.object({ ...rawPage.entries, serverTime: instant }), (client) =>
     client.rpc(sqlFunction, parameters),
   );
   const page = readPage(schema, reply);

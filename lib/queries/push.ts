@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { payloadSchema } from '@/lib/rules/push/payload';
 import type { Topic } from '@/lib/rules/topics';
-import { instant, readableRows } from '@/lib/rules/values';
+import { instant } from '@/lib/rules/values';
 import { callFunction } from './clients/functions';
-import { askAs } from './clients/privateClient';
-import { askPublic } from './clients/publicClient';
+import { queryAs } from './clients/privateClient';
+import { queryPublic } from './clients/publicClient';
 import type { Query } from './clients/reply';
+import { readableRows } from './pages';
 
 const feedSchema = v.object({
   serverTime: instant,
@@ -31,8 +32,8 @@ export function fetchFeed(
     client.rpc('read_push_feed', { device_id: deviceId, after_topics: after.topics, after_personal: after.personal });
   // Alerts must get through even while the session cannot be renewed.
   return userId
-    ? askAs(userId)(feedSchema, query).catch(() => askPublic(feedSchema, query))
-    : askPublic(feedSchema, query);
+    ? queryAs(userId)(feedSchema, query).catch(() => queryPublic(feedSchema, query))
+    : queryPublic(feedSchema, query);
 }
 
 export const registerDevice = (id: string, userId: string | null, topics: Topic[]): Promise<void> =>

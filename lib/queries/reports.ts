@@ -1,6 +1,6 @@
 import type { Page, Timed } from '@/lib/rules/listing';
 import { reportSchema, type Report, type ReportFields } from '@/lib/rules/reports/report';
-import { askAs } from './clients/privateClient';
+import { queryAs } from './clients/privateClient';
 import { cursor, fetchPage, isoTime } from './pages';
 
 type Reports = Promise<Timed<Page<Report>>>;
@@ -10,7 +10,7 @@ const fetchReports = (userId: string, sqlFunction: string, parameters: object, a
     reportSchema,
     sqlFunction,
     { ...parameters, ...cursor(after, (report) => report.createdAt) },
-    askAs(userId),
+    queryAs(userId),
   );
 
 export const fetchMyReports = (userId: string, after?: Report): Reports =>
@@ -25,7 +25,7 @@ export const fetchInbox = (userId: string, isOpen: boolean, after?: Report): Rep
 export const fetchInboxReport = (userId: string, id: string): Reports =>
   fetchReports(userId, 'inbox_report', { item_id: id });
 
-/** Safe to repeat: it answers with the report that has this id. */
+/** Safe to repeat: it returns the report that has this id. */
 export const fileReport = (userId: string, id: string, fields: ReportFields, photoKeys: string[]): Reports =>
   fetchReports(userId, 'file_report', { item_id: id, fields: { ...fields, photo_keys: photoKeys } });
 
@@ -35,7 +35,7 @@ export const updateReport = (userId: string, id: string, fields: ReportFields, p
 export const removeReport = (userId: string, id: string): Reports =>
   fetchReports(userId, 'delete_report', { item_id: id });
 
-export const sendAnswer = (userId: string, seen: Report, status: string, reply: string): Reports =>
+export const sendReply = (userId: string, seen: Report, status: string, reply: string): Reports =>
   fetchReports(userId, 'answer_report', {
     item_id: seen.id,
     new_status: status,

@@ -10,7 +10,7 @@ import {
   type Subject,
 } from '@/lib/rules/staff/staffItem';
 import type { Topic } from '@/lib/rules/topics';
-import { askAs } from './clients/privateClient';
+import { queryAs } from './clients/privateClient';
 import { cursor, fetchPage, isoTime } from './pages';
 import { pictureUrl } from './pictures';
 
@@ -19,7 +19,7 @@ type Saved = Promise<Timed<Page<Editable>>>;
 export type Change = { subject: Subject; id: string; fields: Draft; seenVersion: number | undefined };
 
 const callAsEditor = (userId: string, sqlFunction: string, parameters: object): Saved =>
-  fetchPage(editableSchema, sqlFunction, parameters, askAs(userId));
+  fetchPage(editableSchema, sqlFunction, parameters, queryAs(userId));
 
 // Every number in a draft is a time.
 const columnsOf = (fields: Draft): Draft =>
@@ -31,7 +31,7 @@ const columnsOf = (fields: Draft): Draft =>
   });
 
 export const fetchStaffItems = (userId: string, topic: Topic, after?: StaffItem): Promise<Timed<Page<StaffItem>>> =>
-  fetchPage(staffItemSchema, 'staff_items', { topic, ...cursor(after, (item) => item.updatedAt) }, askAs(userId));
+  fetchPage(staffItemSchema, 'staff_items', { topic, ...cursor(after, (item) => item.updatedAt) }, queryAs(userId));
 
 export const fetchEditable = (userId: string, subject: Subject, id: string): Saved =>
   subject === 'pages'

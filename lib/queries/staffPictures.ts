@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { removeFiles, uploadJpeg } from './clients/files';
-import { askAs } from './clients/privateClient';
+import { queryAs } from './clients/privateClient';
 import { PICTURES_BUCKET } from './pictures';
 
 export const uploadPicture = (userId: string, key: string, bytes: ArrayBuffer): Promise<void> =>
@@ -8,6 +8,6 @@ export const uploadPicture = (userId: string, key: string, bytes: ArrayBuffer): 
 
 /** Removes the pictures that items have let go of. After a failure the server still lists them. */
 export async function removeDroppedPictures(userId: string): Promise<void> {
-  const keys = await askAs(userId)(v.array(v.string()), (client) => client.rpc('pictures_to_remove'));
+  const keys = await queryAs(userId)(v.array(v.string()), (client) => client.rpc('pictures_to_remove'));
   if (keys.length > 0) await removeFiles(userId, PICTURES_BUCKET, keys);
 }

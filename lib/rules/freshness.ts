@@ -1,6 +1,8 @@
 import { MINUTE } from '@/constants/durations';
+import { asFailure } from './failure';
 
-export type Problem = 'offline' | 'unreachable' | 'server' | 'slow';
+export type ReadFailure = 'unreachable' | 'server' | 'app';
+export type Problem = ReadFailure | 'offline' | 'slow';
 
 export type Freshness = {
   /** The server's time at the last success; null when there has been none. */
@@ -11,6 +13,12 @@ export type Freshness = {
 const REFRESH_EVERY = MINUTE;
 const LONGEST_BACKOFF = 5 * MINUTE;
 const RECENT = 2 * MINUTE;
+
+export function readFailureOf(error: unknown): ReadFailure {
+  const failure = asFailure(error);
+  if (failure.kind === 'app') return 'app';
+  return failure.hasResponse ? 'server' : 'unreachable';
+}
 
 /** Whether "there is nothing" may be said in the present tense. */
 export const isRecent = ({ checkedAt, problem }: Freshness, now: number): boolean =>

@@ -15,6 +15,7 @@ export type Page<Item> = {
   items: Item[];
   /** Of every row sent, readable or not. */
   ids: string[];
+  rowCount: number;
   more: boolean;
 };
 

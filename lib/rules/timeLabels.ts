@@ -20,7 +20,7 @@ export const fullDate = (time: number): string => dayjs(time).format('D MMMM YYY
 
 export const fullMoment = (time: number): string => dayjs(time).format('dddd D MMMM YYYY, HH:mm');
 
-export const calendarLeaf = (time: number): { month: string; day: number } => ({
+export const monthAndDay = (time: number): { month: string; day: number } => ({
   month: dayjs(time).format('MMM'),
   day: dayjs(time).date(),
 });

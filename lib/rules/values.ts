@@ -6,11 +6,3 @@ export const instant = v.union([v.number(), v.pipe(v.string(), v.transform(Date.
 export const isId = (text: string): boolean => v.UUID_REGEX.test(text);
 
 export type Identified = { id: string };
-
-/** One bad row must not take the others with it. */
-export function readableRows<Row>(schema: v.GenericSchema<unknown, Row>, rows: unknown[]): Row[] {
-  return rows.flatMap((row) => {
-    const result = v.safeParse(schema, row);
-    return result.success ? [result.output] : [];
-  });
-}

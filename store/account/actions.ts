@@ -2,11 +2,9 @@ import { clearBanners } from '@/lib/device/notifications';
 import { fetchUser, requestAccountDeletion, verifyCode } from '@/lib/queries/account';
 import { endSession } from '@/lib/queries/clients/session';
 import type { User } from '@/lib/rules/account/user';
-import { ownerForgotten } from '../outbox/slice';
-import { isRestored } from '../persistence/persisted';
-import type { Read } from '../reads/load';
+import type { Read } from '../core/reads/load';
 import type { Thunk } from '../types';
-import { privateDataWiped, userChanged } from './slice';
+import { accountDeleted, privateDataWiped, userChanged } from './slice';
 
 export const signIn =
   (email: string, code: string): Thunk<Promise<void>> =>
@@ -32,9 +30,9 @@ export const signOut =
 
 const forgetAccount =
   (userId: string): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { until }) => {
-    await until((state) => isRestored(state.outbox));
-    dispatch(ownerForgotten(userId));
+  async (dispatch, _getState, { allRestored }) => {
+    await allRestored();
+    dispatch(accountDeleted(userId));
     await dispatch(signOut());
   };
 

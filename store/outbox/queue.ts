@@ -3,20 +3,20 @@ import { dropKeptPhoto, keepPhoto } from '@/lib/device/photoFiles';
 import { refuse } from '@/lib/rules/failure';
 import { fieldsOf, type ReportDraft } from '@/lib/rules/reports/draft';
 import { OUTBOX_SIZE, type OutboxItem } from '@/lib/rules/reports/outbox';
-import { isRestored } from '../persistence/persisted';
+import { isRestored } from '../core/persistence';
 import type { Thunk } from '../types';
 import { itemDiscarded, itemQueued } from './slice';
 
 /** Resolves to whether it was stored. The sender waits for the same answer, so a report turned down is never filed. */
 const addToOutbox =
   (item: OutboxItem): Thunk<Promise<boolean>> =>
-  async (dispatch, _getState, { saveNow, flights }) => {
+  async (dispatch, _getState, { saveNow, inFlight }) => {
     dispatch(itemQueued(item));
     const storing = saveNow().then((failed) => !failed.has('outbox'));
-    flights.set(item.id, storing);
+    inFlight.set(item.id, storing);
     const isStored = await storing;
     if (!isStored) dispatch(itemDiscarded(item));
-    flights.delete(item.id);
+    inFlight.delete(item.id);
     return isStored;
   };
 

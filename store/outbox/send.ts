@@ -1,11 +1,12 @@
+import { logError } from '@/lib/device/log';
 import { readKeptPhoto } from '@/lib/device/photoFiles';
 import { uploadReportPhoto } from '@/lib/queries/reportPhotos';
 import { fileReport } from '@/lib/queries/reports';
 import { asFailure, refuse } from '@/lib/rules/failure';
 import { afterFailure, type OutboxItem } from '@/lib/rules/reports/outbox';
 import { photoKey } from '@/lib/rules/reports/report';
-import { myReportSource } from '../account/reports';
-import { writeItem } from '../collections/items';
+import { myReportSource } from '../reports/actions';
+import { writeItem } from '../core/collections/items';
 import type { Thunk } from '../types';
 import { itemChanged, photoKeysOf } from './slice';
 
@@ -14,7 +15,7 @@ const uploadPhotos =
   async (dispatch) => {
     for (const [index, { name, isUploaded }] of photos.entries()) {
       if (isUploaded) continue;
-      const bytes = await readKeptPhoto(name).catch(() => refuse('photo_missing'));
+      const bytes = await readKeptPhoto(name).catch((error) => refuse('photo_missing', error));
       await uploadReportPhoto(ownerId, photoKey(ownerId, id, name), bytes);
       dispatch(itemChanged({ id, photos: photos.map((photo, other) => ({ ...photo, isUploaded: other <= index })) }));
     }
@@ -23,11 +24,11 @@ const uploadPhotos =
 /** One attempt. Every step is safe to repeat, so it can be cut off anywhere. */
 export const sendItem =
   (item: OutboxItem): Thunk<Promise<void>> =>
-  async (dispatch, getState, { flights }) => {
+  async (dispatch, getState, { inFlight }) => {
     const { id, ownerId } = item;
-    const isStored = (await flights.get(id)) ?? true;
+    const isStored = (await inFlight.get(id)) ?? true;
     if (!isStored) return;
-    const wasOffline = getState().activity.isReportedOffline;
+    const wasOffline = getState().connection.isReportedOffline;
     try {
       await dispatch(
         writeItem(myReportSource(ownerId), id, async () => {
@@ -36,7 +37,8 @@ export const sendItem =
         }),
       );
     } catch (error) {
-      const isOffline = getState().activity.isReportedOffline;
+      logError('send a report', error);
+      const isOffline = getState().connection.isReportedOffline;
       // If the connection came back during this attempt, the item stays due.
       if (wasOffline && !isOffline) return;
       dispatch(itemChanged({ id, ...afterFailure(item, asFailure(error), isOffline, Date.now()) }));

@@ -1,6 +1,6 @@
 import { pushService } from '@/lib/device/pushService';
 import { fetchFeed, type Feed } from '@/lib/queries/push';
-import { worthShowingOnReopening } from '@/lib/rules/push/delivery';
+import { missedToShow } from '@/lib/rules/push/delivery';
 import { selectUserId } from '../account/slice';
 import type { Thunk } from '../types';
 import { refreshSubjectOf } from './receive';
@@ -46,7 +46,7 @@ export const readFeed =
     );
     if (userId && feed.personalCursor !== null) dispatch(personalCursorMoved({ userId, cursor: feed.personalCursor }));
 
-    const shown = new Set(isReopening ? worthShowingOnReopening(feed.entries, feed.serverTime) : feed.entries);
+    const shown = new Set(isReopening ? missedToShow(feed.entries, feed.serverTime) : feed.entries);
     for (const payload of feed.entries) {
       if (shown.has(payload)) pushService.deliver(payload);
       else dispatch(refreshSubjectOf(payload));

@@ -1,22 +1,22 @@
 import { showSystemBanner } from '@/lib/device/notifications';
 import { isSilenced } from '@/lib/rules/push/delivery';
 import { bannerOf, type PushPayload } from '@/lib/rules/push/payload';
-import { myReportSource } from '../account/reports';
+import { myReportSource } from '../reports/actions';
 import { selectUserId } from '../account/slice';
-import { wokeUp } from '../activity';
-import { itemRead } from '../collections/items';
-import { dashboardRead } from '../content/dashboard';
-import { toastShown } from '../toasts';
-import { loadAfresh } from '../reads/load';
+import { refetchRequested } from '../core/appState';
+import { itemRead } from '../core/collections/items';
+import { dashboardRead } from '../dashboard/read';
+import { toastShown } from '../toasts/slice';
+import { reload } from '../core/reads/load';
 import type { Thunk } from '../types';
 
 export const refreshSubjectOf =
   ({ topic, itemId }: PushPayload): Thunk =>
   (dispatch, getState) => {
     const userId = selectUserId(getState());
-    if (topic === 'reports') return void (userId && dispatch(loadAfresh(itemRead(myReportSource(userId), itemId))));
-    void dispatch(loadAfresh(dashboardRead));
-    dispatch(wokeUp());
+    if (topic === 'reports') return void (userId && dispatch(reload(itemRead(myReportSource(userId), itemId))));
+    void dispatch(reload(dashboardRead));
+    dispatch(refetchRequested());
   };
 
 export const receivePush =

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { topics } from '@/lib/rules/topics';
-import type { SavedFormat } from '../persistence/persisted';
+import type { StoredFormat } from '../core/storedFormat';
 
 const schema = v.object({
   topics: v.array(v.picklist(topics)),
@@ -15,7 +15,7 @@ const schema = v.object({
   personalCursors: v.record(v.string(), v.number()),
 });
 
-export type PushState = v.InferOutput<typeof schema>;
+type PushState = v.InferOutput<typeof schema>;
 
 const initialState: PushState = {
   topics: [],
@@ -25,7 +25,7 @@ const initialState: PushState = {
   personalCursors: {},
 };
 
-export const pushSlice = createSlice({
+const pushSlice = createSlice({
   name: 'push',
   initialState,
   reducers: {
@@ -36,6 +36,8 @@ export const pushSlice = createSlice({
   },
 });
 
-export const pushFormat: SavedFormat<PushState> = { version: 1, kind: 'record', schema };
+const format: StoredFormat<PushState> = { version: 1, kind: 'record', schema };
 
 export const { pushChanged, personalCursorMoved } = pushSlice.actions;
+
+export const pushSlices = { push: { ...pushSlice, format } };

@@ -2,7 +2,7 @@ import { pushService } from '@/lib/device/pushService';
 import { registerDevice } from '@/lib/queries/push';
 import { topics, type Topic } from '@/lib/rules/topics';
 import { selectUserId } from '../account/slice';
-import { isRestored } from '../persistence/persisted';
+import { isRestored } from '../core/persistence';
 import type { RootState, Thunk } from '../types';
 import { pushChanged } from './slice';
 

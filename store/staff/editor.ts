@@ -11,13 +11,13 @@ import {
 import { removeDroppedPictures } from '@/lib/queries/staffPictures';
 import type { Page, Timed } from '@/lib/rules/listing';
 import { staffListing, type Editable, type StaffItem, type Subject } from '@/lib/rules/staff/staffItem';
-import { commentsOn, type Comment, type Results } from '@/lib/rules/surveys/results';
+import { commentListing, type Comment, type Results } from '@/lib/rules/surveys/results';
 import type { Topic } from '@/lib/rules/topics';
-import { comments, editables, staffItems, staffResults } from '../account/collections';
-import { writeItem, type ItemSource } from '../collections/items';
-import type { ListSource } from '../collections/lists';
-import { dashboardRead } from '../content/dashboard';
-import { loadAfresh } from '../reads/load';
+import { comments, editables, staffItems, staffResults } from './slice';
+import { writeItem, type ItemSource } from '../core/collections/items';
+import type { ListSource } from '../core/collections/lists';
+import { dashboardRead } from '../dashboard/read';
+import { reload } from '../core/reads/load';
 import type { Thunk } from '../types';
 
 export const staffList = (ownerId: string, topic: Topic): ListSource<StaffItem> => ({
@@ -29,7 +29,7 @@ export const staffList = (ownerId: string, topic: Topic): ListSource<StaffItem> 
 
 export const commentList = (ownerId: string, surveyId: string): ListSource<Comment> => ({
   collection: comments,
-  listing: commentsOn(surveyId),
+  listing: commentListing(surveyId),
   ownerId,
   fetch: (after) => fetchComments(ownerId, surveyId, after),
 });
@@ -51,7 +51,7 @@ const write =
   async (dispatch) => {
     await dispatch(writeItem(editableSource(userId, subject), id, send));
     void sendDueNotifications();
-    void dispatch(loadAfresh(dashboardRead));
+    void dispatch(reload(dashboardRead));
     void Promise.allSettled([removeDroppedPictures(userId)]);
   };
 

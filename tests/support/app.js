@@ -8,8 +8,8 @@ let running;
 
 export async function openApp(link) {
   phone.launchLink = link ? `resident:/${link}` : null;
-  const { App, stop } = launch();
-  running = { stop, view: await render(<App />) };
+  const { App } = launch();
+  running = await render(<App />);
 }
 
 /** Waits until no request is on the wire, and what the replies set off has run. */
@@ -34,8 +34,7 @@ export async function closeApp() {
   const before = { storage: new Map(phone.storage), files: new Map(phone.files) };
   const wasDown = network.isDown;
   network.isDown = true;
-  running.stop();
-  await running.view.unmount();
+  await running.unmount();
   running = undefined;
   await settle();
   await jest.advanceTimersByTimeAsync(0);

@@ -20,6 +20,8 @@ export function resetPhone() {
     lastBannerTap: null,
     openedOutside: [],
     spoken: [],
+    log: [],
+    isSplashUp: false,
     pickerAnswer: null,
     listeners: new Set(),
   });

@@ -53,6 +53,7 @@ beforeEach(async () => {
   Linking.addEventListener = (_event, listener) => listen('link', listener);
   AccessibilityInfo.announceForAccessibilityWithOptions = (text) => phone.spoken.push(text);
   AccessibilityInfo.isReduceMotionEnabled = async () => true;
+  jest.spyOn(console, 'info').mockImplementation((line) => phone.log.push(line));
   complaints = [];
   for (const level of ['error', 'warn'])
     jest

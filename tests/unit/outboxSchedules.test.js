@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { myReportList } from '@/store/account/reports';
+import { myReportList } from '@/store/reports/actions';
 import { privateDataWiped, selectUserId, userChanged } from '@/store/account/slice';
-import { connectionReported } from '@/store/activity';
-import { pageRead } from '@/store/collections/lists';
+import { connectionReported } from '@/store/core/connection';
+import { pageRead } from '@/store/core/collections/lists';
 import { createStore } from '@/store/createStore';
-import { laterSlices } from '@/store/laterSlices';
-import { keepSending } from '@/store/listeners/keepSending';
-import { keepTidy } from '@/store/listeners/keepTidy';
+import { startOutboxListener } from '@/store/listeners/outbox';
+import { startPhotoCleanupListener } from '@/store/listeners/photoCleanup';
 import { queueReport } from '@/store/outbox/queue';
 import { itemRetried } from '@/store/outbox/slice';
-import { load } from '@/store/reads/load';
+import { load } from '@/store/core/reads/load';
 import { pause, server } from '../support/modelServer';
 import { phone, resetPhone } from '../support/phone';
 
@@ -32,11 +31,10 @@ const steps = {
       await pause(outboxRead === 'slow' ? 6000 : 5);
       if (throwsLeft-- > 0) throw new Error('I/O');
     };
-    store = createStore(new Map());
-    store.addSlices(laterSlices);
+    store = createStore();
     steps.connect(phone.isConnected);
     await steps.wait(0);
-    for (const start of [keepSending, keepTidy]) start(store);
+    for (const start of [startOutboxListener, startPhotoCleanupListener]) start(store);
   },
 
   submit(photoCount) {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { isSilenced, worthShowingOnReopening } from '@/lib/rules/push/delivery';
+import { isSilenced, missedToShow } from '@/lib/rules/push/delivery';
 import { HOUR, listOf, nearNow, NOW } from '../support/arbitraries';
 
 test('quiet hours silence all but critical alerts from 22:00 to 07:00, on any day of the year', () => {
@@ -20,7 +20,7 @@ test('on reopening, each item shows its last word, unless that is public and ove
   fc.assert(
     fc.property(listOf({ topic: fc.constantFrom(...items), at: nearNow(3) }), (entries) => {
       const now = NOW + 3 * HOUR;
-      const shown = worthShowingOnReopening(
+      const shown = missedToShow(
         entries.map((entry) => ({ ...entry, itemId: entry.topic })),
         now,
       );

@@ -4,7 +4,7 @@ import { listed, withdrawnIds } from '@/lib/rules/listing';
 import { afterOpening, markOf } from '@/lib/rules/marks';
 import { allNews, recentNews } from '@/lib/rules/news/listings';
 import { withinStorageBudget } from '@/lib/rules/storageBudget';
-import { ReplyOrder } from '@/store/reads/ReplyOrder';
+import { ReplyOrder } from '@/store/core/reads/ReplyOrder';
 import { HOUR, listOf, nearNow, NOW } from '../support/arbitraries';
 
 const ids = (items) => items.map(({ id }) => id);
@@ -49,7 +49,7 @@ test('however replies arrive or fail, the one asked for last has the last word',
       for (const index of order) {
         if (failing.slice(0, 2).includes(index)) replies.abandon(tickets[index]);
         else {
-          replies.land(tickets[index], () => (shown = index));
+          replies.settle(tickets[index], () => (shown = index));
           newest = Math.max(newest, index);
         }
         expect(shown).toBe(newest);

@@ -7,9 +7,10 @@ const UPLOAD_LIMIT = 3 * MINUTE;
 const ALREADY_THERE = '409';
 
 // Storage answers 400, with the real code in the body.
-export function storageFailure({ statusCode }: { statusCode?: string }): Failure {
-  if (statusCode === undefined) return new Failure('unreachable');
-  return ['413', '415'].includes(statusCode) ? new Failure('refused', 'photo_refused') : new Failure('server');
+export function storageFailure(cause: { statusCode?: string }): Failure {
+  if (cause.statusCode === undefined) return new Failure('unreachable', { cause });
+  const isRefused = ['413', '415'].includes(cause.statusCode);
+  return isRefused ? new Failure('refused', { reason: 'photo_refused', cause }) : new Failure('server', { cause });
 }
 
 /** Safe to repeat: a key is random, so a file that is already there is this one. Bytes, since phones upload a Blob as empty. */

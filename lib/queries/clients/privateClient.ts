@@ -1,30 +1,28 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import { SECOND } from '@/constants/durations';
 import { asFailure, Failure } from '@/lib/rules/failure';
-import { withinDeadline } from './deadline';
-import { clientWithToken, type Ask } from './publicClient';
-import { checkedReply } from './reply';
+import { withTimeout } from './timeout';
+import { clientWithToken, type RunQuery } from './publicClient';
+import { parseResult } from './reply';
 import { currentSession } from './session';
 
 const SESSION_WAIT = 8 * SECOND;
 
-type Doubt = { userId: string; about: 'session' | 'rights' };
+type AuthProblem = { userId: string; kind: 'session' | 'rights' };
 
-const watchers = new Set<(doubt: Doubt) => void>();
+const listeners = new Set<(problem: AuthProblem) => void>();
 let bound: { token: string; client: SupabaseClient } | undefined;
 let rejectedToken: string | undefined;
 
-/** Tells of a call that found the session ended, or a right missing. */
-export function watchDoubts(watcher: (doubt: Doubt) => void): () => void {
-  watchers.add(watcher);
-  return () => watchers.delete(watcher);
+/** Reports a call that found the session ended, or a right missing. */
+export function onAuthProblem(listener: (problem: AuthProblem) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 async function tokenOf(userId: string): Promise<string> {
-  const session = await withinDeadline(() => currentSession(rejectedToken), SESSION_WAIT).catch(
-    () => 'waiting' as const,
-  );
-  if (session === 'ended') watchers.forEach((tell) => tell({ userId, about: 'session' }));
+  const session = await withTimeout(() => currentSession(rejectedToken), SESSION_WAIT).catch(() => 'waiting' as const);
+  if (session === 'ended') listeners.forEach((listener) => listener({ userId, kind: 'session' }));
   if (typeof session === 'string' || session.user.id !== userId) throw new Failure('noSession');
   return session.access_token;
 }
@@ -35,7 +33,7 @@ export const asUser = <Result>(
   work: (client: SupabaseClient, signal: AbortSignal) => Promise<Result>,
   timeLimit?: number,
 ): Promise<Result> =>
-  withinDeadline(async (signal) => {
+  withTimeout(async (signal) => {
     const token = await tokenOf(userId);
     if (bound?.token !== token) bound = { token, client: clientWithToken(token) };
     try {
@@ -43,12 +41,12 @@ export const asUser = <Result>(
     } catch (error) {
       const failure = asFailure(error);
       if (failure.kind === 'noSession') rejectedToken = token;
-      if (failure.reason === 'not_allowed') watchers.forEach((tell) => tell({ userId, about: 'rights' }));
+      if (failure.reason === 'not_allowed') listeners.forEach((listener) => listener({ userId, kind: 'rights' }));
       throw failure;
     }
   }, timeLimit);
 
-export const askAs =
-  (userId: string): Ask =>
+export const queryAs =
+  (userId: string): RunQuery =>
   (schema, query) =>
-    asUser(userId, async (client, signal) => checkedReply(schema, await query(client).abortSignal(signal)));
+    asUser(userId, async (client, signal) => parseResult(schema, await query(client).abortSignal(signal)));

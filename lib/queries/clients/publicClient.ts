@@ -1,8 +1,8 @@
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
 import type * as v from 'valibot';
 import { settings } from '@/constants/settings';
-import { withinDeadline } from './deadline';
-import { checkedReply, type Answer, type Query } from './reply';
+import { withTimeout } from './timeout';
+import { parseResult, type Query } from './reply';
 
 /** Has no session of its own, so nothing it sends waits for a token to be refreshed. */
 export const clientWithToken = (token: string | null): SupabaseClient =>
@@ -12,9 +12,7 @@ let client: SupabaseClient | undefined;
 
 export const publicClient = (): SupabaseClient => (client ??= clientWithToken(null));
 
-export const sendPublic = (query: Query): Promise<Answer> =>
-  withinDeadline(async (signal) => query(publicClient()).abortSignal(signal));
+export type RunQuery = <Reply>(schema: v.GenericSchema<unknown, Reply>, query: Query) => Promise<Reply>;
 
-export type Ask = <Reply>(schema: v.GenericSchema<unknown, Reply>, query: Query) => Promise<Reply>;
-
-export const askPublic: Ask = async (schema, query) => checkedReply(schema, await sendPublic(query));
+export const queryPublic: RunQuery = async (schema, query) =>
+  parseResult(schema, await withTimeout(async (signal) => query(publicClient()).abortSignal(signal)));

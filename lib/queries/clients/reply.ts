@@ -3,9 +3,9 @@ import camelize from 'camelize-ts';
 import * as v from 'valibot';
 import { Failure } from '@/lib/rules/failure';
 
-export type Answer = { data: unknown; error: { code?: string; hint?: string | null } | null; status: number };
+type QueryResult = { data: unknown; error: { code?: string; hint?: string | null } | null; status: number };
 
-export type Query = (client: SupabaseClient) => { abortSignal: (signal: AbortSignal) => PromiseLike<Answer> };
+export type Query = (client: SupabaseClient) => { abortSignal: (signal: AbortSignal) => PromiseLike<QueryResult> };
 
 // Postgres's codes for bad data, a broken constraint and a missing right.
 const REFUSALS: [RegExp, string][] = [
@@ -13,20 +13,20 @@ const REFUSALS: [RegExp, string][] = [
   [/^42501$/, 'not_allowed'],
 ];
 
-function failureOf({ error, status }: Answer): Failure {
+function failureOf({ error, status }: QueryResult): Failure {
   // A success that is not JSON came from something in between, such as a hotspot's sign-in page.
-  if (status < 300) return new Failure('unreachable');
-  if (status === 401) return new Failure('noSession');
-  if (error?.code === 'P0001') return new Failure('refused', error.hint ?? 'invalid');
+  if (status < 300) return new Failure('unreachable', { cause: error });
+  if (status === 401) return new Failure('noSession', { cause: error });
+  if (error?.code === 'P0001') return new Failure('refused', { reason: error.hint ?? 'invalid', cause: error });
   const reason = REFUSALS.find(([codes]) => codes.test(String(error?.code)))?.[1];
-  return reason ? new Failure('refused', reason) : new Failure('server');
+  return new Failure(reason ? 'refused' : 'server', { reason, cause: error });
 }
 
 /** The one place where the database's snake_case becomes camelCase, and where replies are checked. */
-export function checkedReply<Reply>(schema: v.GenericSchema<unknown, Reply>, answer: Answer): Reply {
-  if (answer.error) throw failureOf(answer);
+export function parseResult<Reply>(schema: v.GenericSchema<unknown, Reply>, result: QueryResult): Reply {
+  if (result.error) throw failureOf(result);
   // Wrapped, because a bare string would be taken for a key.
-  const result = v.safeParse(schema, camelize({ data: answer.data }).data);
-  if (!result.success) throw new Failure('server');
-  return result.output;
+  const parsed = v.safeParse(schema, camelize({ data: result.data }).data);
+  if (!parsed.success) throw new Failure('server', { cause: new v.ValiError(parsed.issues) });
+  return parsed.output;
 }

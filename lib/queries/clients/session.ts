@@ -2,7 +2,7 @@ import { createClient, type Session, type SupabaseClient } from '@supabase/supab
 import { SECOND } from '@/constants/durations';
 import { settings } from '@/constants/settings';
 import { storage, storageKey } from '@/lib/device/storage';
-import { withinDeadline } from './deadline';
+import { withTimeout } from './timeout';
 
 type Auth = SupabaseClient['auth'];
 
@@ -13,7 +13,7 @@ export const AUTH_TIME_LIMIT = 30 * SECOND;
 
 // Every later call joins a renewal that is under way, so one whose reply stalls must end.
 const sessionSafeFetch: typeof fetch = (input, init) =>
-  withinDeadline(async (signal) => {
+  withTimeout(async (signal) => {
     const response = await fetch(input, { ...init, signal });
     if (!String(input).includes('grant_type=refresh_token')) return response;
     const { status, headers } = response;

@@ -1,12 +1,12 @@
 import { DAY } from '@/constants/durations';
 import { latestFirst, type Listing } from '../listing';
 import type { Alert } from './alert';
-import { gravestFirst, newestFirst } from './ranking';
+import { mostSevereFirst, newestFirst } from './ranking';
 
 export const currentAlerts: Listing<Alert> = {
   key: 'alerts/current',
   includes: (alert) => alert.status !== 'resolved',
-  compare: (first, second) => gravestFirst(first, second) || newestFirst(first, second),
+  compare: (first, second) => mostSevereFirst(first, second) || newestFirst(first, second),
 };
 
 const resolvedWithin = (days: number): Listing<Alert> => ({

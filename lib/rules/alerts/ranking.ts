@@ -3,7 +3,7 @@ import { severities, type Alert } from './alert';
 
 const OTHERS_SHOWN = 3;
 
-export const gravestFirst = (first: Alert, second: Alert): number =>
+export const mostSevereFirst = (first: Alert, second: Alert): number =>
   severities.indexOf(second.severity) - severities.indexOf(first.severity);
 
 export const newestFirst = latestFirst<Alert>((alert) => alert.startsAt);
@@ -14,7 +14,7 @@ export const isPlanned = (alert: Alert, now: number): boolean => alert.startsAt 
 export const rankAlerts = (alerts: Alert[], now: number): Alert[] =>
   [...alerts].sort(
     (first, second) =>
-      gravestFirst(first, second) ||
+      mostSevereFirst(first, second) ||
       Number(isPlanned(first, now)) - Number(isPlanned(second, now)) ||
       (isPlanned(first, now) ? newestFirst(second, first) : newestFirst(first, second)),
   );
@@ -24,10 +24,4 @@ export function foldAlerts(ranked: Alert[]): { critical: Alert[]; others: Alert[
   const critical = ranked.filter((alert) => alert.severity === 'critical');
   const rest = ranked.slice(critical.length);
   return { critical, others: rest.slice(0, OTHERS_SHOWN), folded: rest.slice(OTHERS_SHOWN) };
-}
-
-/** What a launch draws first: a critical alert waits for no lesser one, and two of them fill a small phone. */
-export function mostUrgent(ranked: Alert[]): Alert[] {
-  const { critical, others } = foldAlerts(ranked);
-  return critical.length > 0 ? critical.slice(0, 2) : others;
 }

@@ -10,6 +10,8 @@ export const summarySchema = v.object({
   total: v.number(),
   /** Whether every counted item is on the phone. */
   isComplete: v.boolean(),
+  /** Whether the reply held a row that this app could not read. */
+  hasUnreadable: v.optional(v.boolean(), false),
   ids: v.array(v.string()),
 });
 

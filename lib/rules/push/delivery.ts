@@ -9,7 +9,7 @@ export function isSilenced(payload: PushPayload, hasQuietHours: boolean, phoneTi
 }
 
 /** Of what was missed, only the last word on each item shows, and public news only while it is news. */
-export function worthShowingOnReopening(missed: PushPayload[], now: number): PushPayload[] {
+export function missedToShow(missed: PushPayload[], now: number): PushPayload[] {
   const oldestFirst = [...missed].sort((first, second) => first.at - second.at);
   const lastWords = new Map(oldestFirst.map((payload) => [payload.itemId, payload]));
   return [...lastWords.values()].filter(({ topic, at }) => topic === 'reports' || now - at <= HOUR);

@@ -27,7 +27,7 @@ export type Comment = v.InferOutput<typeof commentSchema>;
 
 export const allResults: Listing<Results> = { key: 'results/all', includes: () => true, compare: byId };
 
-export const commentsOn = (surveyId: string): Listing<Comment> => ({
+export const commentListing = (surveyId: string): Listing<Comment> => ({
   key: `comments/on/${surveyId}`,
   includes: (comment) => comment.surveyId === surveyId,
   compare: byId,

@@ -1,0 +1,26 @@
+import { MINUTE } from '@/constants/durations';
+import { clockTicked, selectNow } from '../core/clock';
+import type { AppStore, Unsubscribe } from '../types';
+import { unsubscribeAll, watch } from '../core/watch';
+
+/** Moves "now" on at each full minute, so labels and lists follow the clock with no network. */
+export function startClockListener(store: AppStore): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function awaitNextMinute(): void {
+    clearTimeout(timer);
+    const state = store.getState();
+    if (state.appState.isInForeground) timer = setTimeout(tick, MINUTE - (selectNow(state) % MINUTE));
+  }
+
+  function tick(): void {
+    store.dispatch(clockTicked(Date.now()));
+    awaitNextMinute();
+  }
+
+  awaitNextMinute();
+  return unsubscribeAll(
+    watch(store, (state) => state.appState.isInForeground, tick),
+    () => clearTimeout(timer),
+  );
+}
