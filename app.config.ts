@@ -32,17 +32,14 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: BRAND,
     },
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.ACCESS_BACKGROUND_LOCATION',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
-    ],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACCESS_BACKGROUND_LOCATION'],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
   plugins: [
     ['expo-font', { fonts: FONT_FILES }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND, enableRemoteNotifications: false }],
+    'expo-background-task',
     ['expo-calendar', { calendarPermission: CALENDAR_REASON, remindersPermission: false }],
     [
       'expo-image-picker',

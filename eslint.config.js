@@ -9,8 +9,8 @@ const layers = ['app', 'components', 'hooks', 'store', 'lib/queries', 'lib/devic
 // The same within the store. Its set-up files are on top, and any of its folders may import store/types.ts.
 const storeLayers = [
   ...['startListeners.ts', 'createStore.ts', 'slices.ts', 'listeners'],
-  ...['staff', 'push', 'dashboard', 'seen', 'outbox', 'reports', 'responses'],
-  ...['surveys', 'pages', 'news', 'events', 'alerts', 'toasts', 'account'],
+  ...['staff', 'push', 'dashboard', 'seen', 'streets', 'outbox', 'reports', 'responses'],
+  ...['surveys', 'pages', 'news', 'events', 'alerts', 'drafts', 'toasts', 'account'],
   'core',
 ].map((name) => `store/${name}`);
 

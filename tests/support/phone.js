@@ -1,8 +1,16 @@
 /** All that the fake device holds. Tests arrange it and read it; the modules in fakes/ act on it. */
 export const phone = {};
 
+const extras = [];
+
+/** For a fake that keeps state of its own on the phone. `initial` returns those fields. */
+export function onPhoneReset(initial) {
+  extras.push(initial);
+  Object.assign(phone, initial());
+}
+
 export function resetPhone() {
-  Object.assign(phone, {
+  Object.assign(phone, ...extras.map((initial) => initial()), {
     storage: new Map(),
     beforeStorageRead: async () => {},
     beforeStorageWrite: async () => {},
