@@ -2,6 +2,7 @@
 export const limits = {
   title: 120,
   place: 200,
+  area: 1000,
   option: 200,
   note: 1000,
   question: 1000,
