@@ -69,3 +69,13 @@ export const pinTexts = {
     saved: (legs: string[]): string => `${legs.join(' and ')} of the saved position`,
   },
 };
+
+export const reportNewsTexts = {
+  title: 'Your reports',
+  unsent: 'Not sent yet',
+  failed: 'Could not be sent',
+  newReply: 'New reply',
+  newStatus: 'New status',
+  reply: (department: string, text: string): string => `${department}: “${text}”`,
+  others: (count: number): string => `and ${count} more`,
+};

@@ -1,6 +1,6 @@
-import { timeUntilDue, type OutboxItem } from '@/lib/rules/reports/outbox';
+import { timeUntilDue } from '@/lib/rules/reports/outbox';
 import { selectUserId } from '../account/slice';
-import { sendItem } from '../outbox/send';
+import { sendDueReports } from '../outbox/send';
 import { backoffReset, selectOutboxOf } from '../outbox/slice';
 import type { AppStore, Unsubscribe } from '../types';
 import { unsubscribeAll, watch } from '../core/watch';
@@ -11,20 +11,19 @@ export function startOutboxListener(store: AppStore): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let phase: 'idle' | 'sending' | 'stopped' = 'idle';
 
-  async function send(item: OutboxItem): Promise<void> {
+  async function send(): Promise<void> {
     phase = 'sending';
-    await dispatch(sendItem(item));
+    await dispatch(sendDueReports());
     if (phase === 'sending') phase = 'idle';
     plan();
   }
 
   function plan(): void {
     clearTimeout(timer);
-    const wait = (item: OutboxItem): number => timeUntilDue(item, Date.now());
-    const [next] = selectOutboxOf(getState(), selectUserId(getState()))
+    const waits = selectOutboxOf(getState(), selectUserId(getState()))
       .filter(({ failure }) => failure === null)
-      .sort((first, second) => wait(first) - wait(second) || first.nextTryAt - second.nextTryAt);
-    if (next && phase === 'idle') timer = setTimeout(send, wait(next), next);
+      .map((item) => timeUntilDue(item, Date.now()));
+    if (waits.length > 0 && phase === 'idle') timer = setTimeout(send, Math.min(...waits));
   }
 
   plan();

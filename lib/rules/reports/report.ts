@@ -29,6 +29,7 @@ export const reportSchema = v.object({
 
 export type ReportFields = v.InferOutput<typeof reportFieldsSchema>;
 export type Report = v.InferOutput<typeof reportSchema>;
+export type ReportUpdate = Report['history'][number];
 
 export const photoKey = (ownerId: string, reportId: string, name: string): string =>
   `${ownerId}/${reportId}/${name}.jpg`;

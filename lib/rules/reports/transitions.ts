@@ -11,3 +11,5 @@ export const reportMoves: Record<Report['status'], Report['status'][]> = {
 export const needsReply = (status: string): boolean => status === 'rejected';
 
 export const isLocked = (report: Report): boolean => report.status !== 'submitted';
+
+export const isOpen = (report: Report): boolean => reportMoves[report.status].length > 0;
