@@ -48,7 +48,7 @@ const rawControls = {
 };
 const navigating = {
   group: ['@react-navigation/*'],
-  allowImportNames: ['useIsFocused'],
+  allowImportNames: ['useIsFocused', 'useScrollToTop'],
   message: 'Only app/ navigates. Ask for a link with useOpenLink.',
 };
 const impure = { group: ['react', 'react-*', 'expo', 'expo-*', '@reduxjs/*'], message: 'Rules are pure.' };

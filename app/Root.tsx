@@ -10,6 +10,9 @@ import { startListeners } from '@/store/startListeners';
 import type { AppStore } from '@/store/types';
 import { Navigation } from './navigation/Navigation';
 
+// Without starting values the provider draws nothing until it has measured.
+const UNMEASURED = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+
 /** Mounts the app once, when `ready` resolves. The splash screen shows until then. */
 export function Root({ store, ready }: { store: AppStore; ready: Promise<unknown> }): ReactElement {
   const [isReady, setIsReady] = useState(false);
@@ -18,7 +21,7 @@ export function Root({ store, ready }: { store: AppStore; ready: Promise<unknown
 
   return (
     <Provider store={store}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
         <StatusBar style="auto" />
         {isReady && <Navigation />}
         {isReady && <Toast />}
