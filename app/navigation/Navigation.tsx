@@ -13,7 +13,9 @@ import { settings } from '@/constants/settings';
 import { usePalette } from '@/hooks/usePalette';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { hideSplash } from '@/lib/device/splash';
+import { selectUserId } from '@/store/account/slice';
 import { linkTaken } from '@/store/core/pendingLink';
+import { watch } from '@/store/core/watch';
 import { selectAreCachesRestored } from '@/store/slices';
 import { actionToOpen, linking, linkOf, routeOf } from './linking';
 import { isTab, routes, stackName, tabs, type RouteName, type StackParamList, type Tab } from './routes';
@@ -44,7 +46,7 @@ function RoutedScreen({ route }: { route: { name: RouteName; params?: object } }
 function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const selected = tabs[state.index];
   function open(tab: Tab): void {
-    // The event returns the open tab's stack to its first screen.
+    // The event returns the open tab's stack to its first screen, or scrolls that screen to its top.
     if (tab === selected)
       navigation.emit({ type: 'tabPress', target: state.routes[state.index]?.key, canPreventDefault: true });
     else navigation.navigate(stackName(tab));
@@ -75,6 +77,19 @@ export function Navigation(): ReactElement {
     if (linkOf(current) !== link) navigation.dispatch(actionToOpen(routeOf(link)));
   }, [navigation, store]);
   useEffect(() => store.subscribe(takePendingLink), [store, takePendingLink]);
+
+  // No screen that one person opened is left for the next.
+  useEffect(
+    () =>
+      watch(store, selectUserId, (_userId, previousId) => {
+        if (previousId === null || !navigation.isReady()) return;
+        navigation.resetRoot({
+          index: navigation.getRootState()?.index,
+          routes: tabs.map((tab) => ({ name: stackName(tab) })),
+        });
+      }),
+    [store, navigation],
+  );
 
   return (
     <NavigationContainer

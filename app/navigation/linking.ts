@@ -36,8 +36,11 @@ export function routeOf(link: string): Route {
 export const linkOf = ({ name, params, path }: Route): string =>
   path ?? getPathFromState({ routes: [{ name, params }] }, config);
 
+/** A tab's list is mounted anew, so it opens at its top with its default filter. */
 export const actionToOpen = ({ name, params }: Route): NavigationAction =>
-  isTab(name) ? CommonActions.navigate(stackName(name), { screen: name, pop: true }) : StackActions.push(name, params);
+  isTab(name)
+    ? CommonActions.navigate(stackName(name), { state: { routes: [{ name }] } })
+    : StackActions.push(name, params);
 
 function stackUpTo(route: Route): [Route, ...Route[]] {
   const definition = routes[route.name as RouteName];
