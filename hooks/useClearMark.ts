@@ -1,13 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { Revision } from '@/lib/rules/marks';
+import { markOf, type Revision } from '@/lib/rules/marks';
 import { itemOpened } from '@/store/seen/slice';
-import { useAppDispatch } from './useStore';
+import { useIsInView } from './useIsInView';
+import { useAppDispatch, useAppSelector } from './useStore';
 
-export function useClearMark({ id, appearedAt, changedAt }: Revision): void {
+/** Give it the revision whose content is drawn, or null while that is still missing. */
+export function useClearMark(revision: Revision | null): void {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
+  const isMarked = useAppSelector((state) => revision !== null && markOf(revision, state.seen) !== null);
   useEffect(() => {
-    if (isFocused) dispatch(itemOpened({ id, appearedAt, changedAt }));
-  }, [dispatch, isFocused, id, appearedAt, changedAt]);
+    if (revision && isMarked && isInView) dispatch(itemOpened(revision));
+  }, [dispatch, isInView, isMarked, revision]);
 }

@@ -14,16 +14,14 @@ export function Pill({ text, fill }: { text: string; fill: Fill }): ReactElement
   );
 }
 
-export function MarkDot({ mark }: { mark: Mark }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1">
-      <View className="h-2 w-2 rounded-full bg-brand" />
-      <Text size="pill" colour="brand" strong>
-        {commonTexts.marks[mark]}
-      </Text>
-    </View>
-  );
-}
+export const MarkDot = ({ mark, text }: { mark: Mark; text?: string }): ReactElement => (
+  <View className="flex-row items-center gap-1">
+    <View className="h-2 w-2 rounded-full bg-brand" />
+    <Text size="pill" colour="brand" strong>
+      {text ?? commonTexts.marks[mark]}
+    </Text>
+  </View>
+);
 
 export const Pills = ({ children }: PropsWithChildren): ReactElement => (
   <View className="mb-0.5 flex-row flex-wrap items-center gap-1.5">{children}</View>

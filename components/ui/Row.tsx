@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useLayout';
 import { spoken } from '@/lib/rules/phrases';
-import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Pills } from './Pill';
 import { Text } from './Text';
@@ -14,6 +13,9 @@ type Props = Action & {
   /** Only for a title that is the start of a longer text. */
   titleLines?: number;
   caption?: string;
+  captionLines?: number;
+  /** The latest word on it, clipped to two lines. */
+  note?: ReactNode;
   pills?: ReactNode;
   /** In place of the chevron. */
   trailing?: ReactNode;
@@ -21,7 +23,18 @@ type Props = Action & {
   label?: string;
 };
 
-export function Row({ leading, title, titleLines, caption, pills, trailing, label, ...action }: Props): ReactElement {
+export function Row({
+  leading,
+  title,
+  titleLines,
+  caption,
+  captionLines,
+  note,
+  pills,
+  trailing,
+  label,
+  ...action
+}: Props): ReactElement {
   const hasRoom = !useIsLargeText();
   return (
     <Touch {...action} label={label ?? spoken(title, caption)} className="flex-row items-center gap-3 p-3.5">
@@ -31,7 +44,16 @@ export function Row({ leading, title, titleLines, caption, pills, trailing, labe
         <Text strong numberOfLines={titleLines}>
           {title}
         </Text>
-        <Caption text={caption} />
+        {!!caption && (
+          <Text size="caption" colour="muted" numberOfLines={captionLines}>
+            {caption}
+          </Text>
+        )}
+        {!!note && (
+          <Text size="caption" numberOfLines={2}>
+            {note}
+          </Text>
+        )}
       </View>
       {(hasRoom && trailing) || <Icon name="chevron-right" colour="muted" />}
     </Touch>

@@ -10,9 +10,18 @@ import { Section } from './Section';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
-type Entry = { at: number; status: string; tone: Tone; text: string | null; signature?: string };
+type Entry = {
+  at: number;
+  status: string;
+  tone: Tone;
+  /** What the town wrote. */
+  text: string | null;
+  /** What changed, in the app's words. */
+  detail?: string;
+  signature?: string;
+};
 
-function TimelineEntry({ at, status, tone, text, signature }: Entry): ReactElement {
+function TimelineEntry({ at, status, tone, text, detail, signature }: Entry): ReactElement {
   const when = useClock((now) => capitalised(momentLabel(at, now)));
   return (
     <View accessible className="gap-1 p-3.5">
@@ -20,6 +29,7 @@ function TimelineEntry({ at, status, tone, text, signature }: Entry): ReactEleme
         <Pill text={status} fill={tone} />
         <Caption text={dotted(when, text && signature)} />
       </Pills>
+      {!!detail && <Text selectable>{detail}</Text>}
       {!!text && <Text selectable>{text}</Text>}
     </View>
   );

@@ -1,7 +1,12 @@
 export type Mark = 'new' | 'updated';
 
-export type Revision = { id: string; appearedAt: number; changedAt: number };
+export const markedKinds = ['alerts', 'events', 'news', 'surveys', 'reports'] as const;
 
+export type MarkedKind = (typeof markedKinds)[number];
+
+export type Revision = { kind?: MarkedKind; id: string; appearedAt: number; changedAt: number };
+
+/** How far she has read one kind of item. */
 export type Reading = {
   /** Whatever is older counts as read. Null until the first content arrives. */
   since: number | null;
@@ -11,7 +16,9 @@ export type Reading = {
 
 const REMEMBERED = 500;
 
-export function markOf({ id, appearedAt, changedAt }: Revision, { since, opened }: Reading): Mark | null {
+export function markOf(revision: Revision, { readings }: { readings: Record<MarkedKind, Reading> }): Mark | null {
+  const { kind = 'news', id, appearedAt, changedAt } = revision;
+  const { since, opened } = readings[kind];
   const openedAt = opened[id];
   if (since === null || changedAt <= Math.max(since, openedAt ?? 0)) return null;
   return openedAt === undefined && appearedAt > since ? 'new' : 'updated';

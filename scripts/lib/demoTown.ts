@@ -18,11 +18,19 @@ export async function uploadDemoPictures(local: LocalSupabase): Promise<void> {
   }
 }
 
-export async function loadDemoTown(local: LocalSupabase): Promise<void> {
+const calm = ['scripts/sql/empty-town.sql', 'supabase/seed.sql'];
+
+/** The SQL that makes each day. The morning follows on from a storm that is already loaded. */
+export const demoDays = {
+  calm,
+  storm: [...calm, 'scripts/sql/storm-night.sql'],
+  morning: ['scripts/sql/storm-morning.sql'],
+};
+
+export async function loadDemoTown(local: LocalSupabase, day: keyof typeof demoDays = 'calm'): Promise<void> {
   // In this computer's zone, so that the coffee morning is in the morning.
   const zone = `set time zone ${escapeLiteral(new Intl.DateTimeFormat().resolvedOptions().timeZone)};`;
-  const files = ['scripts/sql/empty-town.sql', 'supabase/seed.sql'].map((file) => readFileSync(file, 'utf8'));
-  await runSql(local, [zone, ...files].join('\n'));
+  await runSql(local, [zone, ...demoDays[day].map((file) => readFileSync(file, 'utf8'))].join('\n'));
   await uploadDemoPictures(local);
 }
 
