@@ -6,7 +6,12 @@ import type { Identified } from '@/lib/rules/values';
 import type { ItemSource } from '@/store/core/collections/items';
 import { Screen } from './Screen';
 
-type Props<Item> = { title: string; source: ItemSource<Item>; id: string; children: (item: Item) => ReactNode };
+type Props<Item> = {
+  title: string;
+  source: ItemSource<Item>;
+  id: string;
+  children: (item: Item) => ReactNode;
+};
 
 /** The frame of every detail: the saved copy at once, refreshed behind. */
 export function ItemScreen<Item extends Identified>({ title, source, id, children }: Props<Item>): ReactElement {

@@ -35,7 +35,7 @@ export const latestFirst =
   (first: Item, second: Item): number =>
     time(second) - time(first) || byId(second, first);
 
-export const listed = <Item>(listing: Listing<Item>, items: Item[], now: number): Item[] =>
+export const listed = <Item>(listing: Listing<NoInfer<Item>>, items: Item[], now: number): Item[] =>
   items.filter((item) => listing.includes(item, now)).sort(listing.compare);
 
 /** The saved items that this page would have held if the server still listed them. */

@@ -1,19 +1,25 @@
 import { DAY } from '@/constants/durations';
 import { latestFirst, type Listing } from '../listing';
-import type { Alert } from './alert';
-import { mostSevereFirst, newestFirst } from './ranking';
+import { severities, type AlertSummary } from './alert';
 
-export const currentAlerts: Listing<Alert> = {
+const mostSevereFirst = (first: AlertSummary, second: AlertSummary): number =>
+  severities.indexOf(second.severity) - severities.indexOf(first.severity);
+
+const newestFirst = latestFirst<AlertSummary>((alert) => alert.startsAt);
+
+export const currentAlerts: Listing<AlertSummary> = {
   key: 'alerts/current',
   includes: (alert) => alert.status !== 'resolved',
   compare: (first, second) => mostSevereFirst(first, second) || newestFirst(first, second),
 };
 
-const resolvedWithin = (days: number): Listing<Alert> => ({
+const resolvedWithin = (days: number): Listing<AlertSummary> => ({
   key: `alerts/resolved/${days}`,
   includes: ({ resolvedAt }, now) => resolvedAt !== null && resolvedAt >= now - days * DAY,
   compare: latestFirst((alert) => alert.resolvedAt ?? 0),
 });
 
 export const resolvedAlerts = resolvedWithin(30);
+/** As far back as the dashboard's reply goes. */
+export const recentlyResolvedAlerts = resolvedWithin(14);
 export const justResolvedAlerts = resolvedWithin(1);

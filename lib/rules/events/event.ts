@@ -12,8 +12,11 @@ export const eventSchema = v.object({
   endsAt: instant,
   venue: v.string(),
   imageKey: v.nullable(v.string()),
+  publishedAt: v.nullish(instant, 0),
+  updatedAt: v.optional(instant, 0),
 });
 
 export type TownEvent = v.InferOutput<typeof eventSchema>;
+export type EventSummary = Omit<TownEvent, 'description'>;
 export type CategoryFilter = TownEvent['category'] | 'all';
 export type Period = 'upcoming' | 'past';

@@ -1,24 +1,24 @@
 import { DAY } from '@/constants/durations';
 import { earliestFirst, latestFirst, type Listing } from '../listing';
-import type { CategoryFilter, Period, TownEvent } from './event';
+import type { CategoryFilter, Period, EventSummary } from './event';
 
-export const upcomingEvents: Listing<TownEvent> = {
+export const upcomingEvents: Listing<EventSummary> = {
   key: 'events/upcoming',
   includes: (event, now) => event.endsAt >= now,
   compare: earliestFirst((event) => event.startsAt),
 };
 
-export const pastEvents: Listing<TownEvent> = {
+export const pastEvents: Listing<EventSummary> = {
   key: 'events/past',
   includes: (event, now) => event.endsAt < now && event.endsAt >= now - 90 * DAY,
   compare: latestFirst((event) => event.endsAt),
 };
 
 const narrowed = (
-  parent: Listing<TownEvent>,
+  parent: Listing<EventSummary>,
   name: string,
-  only: Listing<TownEvent>['includes'],
-): Listing<TownEvent> => ({
+  only: Listing<EventSummary>['includes'],
+): Listing<EventSummary> => ({
   key: `${parent.key}/${name}`,
   parentKey: parent.key,
   includes: (event, now) => parent.includes(event, now) && only(event, now),
@@ -32,7 +32,7 @@ export const startingEvents = narrowed(
   (event, now) => !longRunningEvents.includes(event, now),
 );
 
-export function eventListing(period: Period, category: CategoryFilter): Listing<TownEvent> {
+export function eventListing(period: Period, category: CategoryFilter): Listing<EventSummary> {
   const all = period === 'upcoming' ? upcomingEvents : pastEvents;
   return category === 'all' ? all : narrowed(all, category, (event) => event.category === category);
 }
