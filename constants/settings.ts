@@ -3,4 +3,5 @@ export const settings = {
   url: (process.env.EXPO_PUBLIC_SUPABASE_URL ?? '').trim(),
   key: (process.env.EXPO_PUBLIC_SUPABASE_KEY ?? '').trim(),
   townName: (process.env.EXPO_PUBLIC_TOWN_NAME ?? '').trim() || 'Your town',
+  townCountry: (process.env.EXPO_PUBLIC_TOWN_COUNTRY ?? '').trim().toUpperCase(),
 };

@@ -12,11 +12,13 @@ export type PageProps = PropsWithChildren<{
   title: string;
   overline?: string;
   leading?: ReactNode;
+  /** Round buttons at the end of the header. */
+  actions?: ReactNode;
   /** Adds a button, since not everyone can pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }>;
 
-export function Page({ title, overline, leading, onRefresh, children }: PageProps): ReactElement {
+export function Page({ title, overline, leading, actions, onRefresh, children }: PageProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   // The header does not scroll, so its title stops growing before it breaks words or crowds out the page.
   const isCapped = useIsLargeText();
@@ -31,6 +33,7 @@ export function Page({ title, overline, leading, onRefresh, children }: PageProp
               {title}
             </Text>
           </View>
+          {actions}
           {onRefresh && <Button look="round" icon="refresh-cw" label={commonTexts.refresh} onPress={onRefresh} />}
         </View>
       </View>

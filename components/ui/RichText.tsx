@@ -1,21 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { commonTexts } from '@/constants/texts/common';
 import { useBottomSpace } from '@/hooks/useLayout';
-import { useShowToast } from '@/hooks/useShowToast';
+import { useOpenOutside } from '@/hooks/useOpenOutside';
 import { usePalette } from '@/hooks/usePalette';
 import type { Loadable } from '@/hooks/useRead';
 import { DocumentView } from '@/lib/device/DocumentView';
-import { openOutside } from '@/lib/device/links';
 import { useTextScale } from '@/lib/device/textScale';
 import { pictureUrl } from '@/lib/queries/pictures';
 import { articleDocument, type Article } from '@/lib/rules/richText/articleDocument';
-import { isSafeLink } from '@/lib/rules/richText/safeHtml';
 import { LoadState, type EmptyProps } from './LoadState';
 import { Scroll } from './Scroll';
 
 export function RichText({ title, caption, coverUrl, bodyHtml }: Article): ReactElement {
-  const showToast = useShowToast();
+  const open = useOpenOutside();
   const palette = usePalette();
   const textScale = useTextScale();
   const bottomSpace = useBottomSpace();
@@ -27,10 +24,6 @@ export function RichText({ title, caption, coverUrl, bodyHtml }: Article): React
       ),
     [title, caption, coverUrl, bodyHtml, palette, textScale, bottomSpace],
   );
-
-  async function open(url: string): Promise<void> {
-    if (isSafeLink(url) && !(await openOutside(url))) showToast(commonTexts.noAppForLink, 'warning');
-  }
 
   return <DocumentView html={html} label={title} background={palette.page} onLink={(url) => void open(url)} />;
 }

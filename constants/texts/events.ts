@@ -9,7 +9,10 @@ export const eventTexts = {
   emptyInCategory: (empty: string): string => `${empty} in this category`,
   onNow: 'On now',
   until: (when: string): string => `Until ${when}`,
-  facts: { start: 'Starts', end: 'Ends', venue: 'Venue' },
+  allDay: 'all day',
+  days: (first: string, last: string): string => `${first} to ${last}`,
+  over: 'This event is over.',
+  facts: { start: 'Starts', end: 'Ends', day: 'When', firstDay: 'First day', lastDay: 'Last day', venue: 'Venue' },
   addToCalendar: 'Add to calendar',
   calendar: {
     added: 'The event was added to your calendar.',

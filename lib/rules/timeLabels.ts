@@ -18,7 +18,14 @@ export const datedMoment = (time: number, now: number): string => `${weekdayAndD
 
 export const fullDate = (time: number): string => dayjs(time).format('D MMMM YYYY');
 
-export const fullMoment = (time: number): string => dayjs(time).format('dddd D MMMM YYYY, HH:mm');
+export const fullDay = (time: number): string => dayjs(time).format('dddd D MMMM YYYY');
+
+export const fullMoment = (time: number): string => `${fullDay(time)}, ${clockTime(time)}`;
+
+export function fullRange(start: number, end: number): string {
+  if (start === end) return fullMoment(start);
+  return `${fullMoment(start)}${daysFromToday(end, start) === 0 ? `–${clockTime(end)}` : ` – ${fullMoment(end)}`}`;
+}
 
 export const monthAndDay = (time: number): { month: string; day: number } => ({
   month: dayjs(time).format('MMM'),
@@ -26,7 +33,7 @@ export const monthAndDay = (time: number): { month: string; day: number } => ({
 });
 
 // A bare weekday always means the coming one.
-function dayLabel(time: number, now: number): string {
+export function dayLabel(time: number, now: number): string {
   const days = daysFromToday(time, now);
   if (days === -1) return timeTexts.yesterday;
   if (days === 0) return timeTexts.today;

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { settingsTexts } from '@/constants/texts/settings';
+import { isUsableCountry } from '@/lib/rules/links/country';
 import { settingsProblem } from '@/lib/rules/settings';
 
 type Settings = { url: string; key: string };
@@ -7,6 +8,7 @@ type Settings = { url: string; key: string };
 /** From the environment, and then from .env. */
 export function readSettings(): Settings {
   if (existsSync('.env')) process.loadEnvFile();
+  if (!isUsableCountry(process.env.EXPO_PUBLIC_TOWN_COUNTRY)) throw new Error(settingsTexts.problems.unknownCountry);
   return {
     url: process.env.EXPO_PUBLIC_SUPABASE_URL?.trim() ?? '',
     key: process.env.EXPO_PUBLIC_SUPABASE_KEY?.trim() ?? '',

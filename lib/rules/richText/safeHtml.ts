@@ -1,4 +1,5 @@
 import { FilterXSS, escapeAttrValue, friendlyAttrValue } from 'xss';
+import { isSafeLink } from '../links/textLink';
 
 const PLAIN_TAGS =
   'p br hr div span h1 h2 h3 h4 h5 h6 b strong i em u s del sub sup ul li dl dt dd blockquote pre code figure figcaption table caption thead tbody tfoot tr';
@@ -7,8 +8,6 @@ const PLAIN_TAGS =
 const LESS_THAN_AS_TEXT = /<(?![/!?a-z])/gi;
 // A screen reader would read out its address.
 const UNDESCRIBED_PICTURE = /<img(?![^>]* alt)/g;
-
-export const isSafeLink = (url: string): boolean => /^(https?:\/\/|mailto:|tel:)/i.test(url);
 
 /** Keeps structure and text. Styles go too, so pasted colours and sizes cannot fight the theme. */
 export function safeHtml(html: string, ownPicturesUrl: string, otherTags: 'dropped' | 'text' = 'dropped'): string {

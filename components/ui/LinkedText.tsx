@@ -1,0 +1,42 @@
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
+import { settings } from '@/constants/settings';
+import { useOpenOutside } from '@/hooks/useOpenOutside';
+import { textParts } from '@/lib/rules/links/textParts';
+import { Text } from './Text';
+
+type Props = Omit<ComponentProps<typeof Text>, 'children'> & { text: string };
+
+/**
+ * What the town wrote, with its phone numbers, web and e-mail addresses as links. Never for a resident's text.
+ * A screen reader cannot reach the links inside a Touch, or inside a View that is `accessible`.
+ */
+export function LinkedText({ text, ...props }: Props): ReactElement {
+  const open = useOpenOutside();
+  const parts = useMemo(() => textParts(text, settings.townCountry), [text]);
+  return (
+    <Text selectable {...props}>
+      {parts.map(({ text: part, url }, index) =>
+        url ? (
+          <Text
+            key={index}
+            role="link"
+            // In a browser this makes it an anchor, which the keyboard can follow.
+            {...{ href: url }}
+            size={props.size}
+            strong={props.strong}
+            colour={props.colour ?? 'brand'}
+            className="underline"
+            onPress={(event) => {
+              event.preventDefault();
+              void open(url);
+            }}
+          >
+            {part}
+          </Text>
+        ) : (
+          part
+        ),
+      )}
+    </Text>
+  );
+}

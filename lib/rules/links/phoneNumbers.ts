@@ -1,0 +1,57 @@
+import { findPhoneNumbersInText, parseDigits, type CountryCode, type NumberFound } from 'libphonenumber-js/min';
+import { masked, type TextLink } from './textLink';
+
+const anyOf = (...patterns: RegExp[]): RegExp => new RegExp(patterns.map(({ source }) => source).join('|'), 'gi');
+
+// The library would take these for a number, or for the end of the one before them.
+const NOT_DIALLED = anyOf(
+  /[,;~]/,
+  /\b\d{1,2}([./-]) ?\d{1,2}\1 ?(?:19|20)\d\d\b/,
+  /\b(?:19|20)\d\d-\d\d-\d\d\b/,
+  /\b(?:19|20)\d\d ?[-–/] ?(?:19|20)\d\d\b/,
+  /\b[0-2]?\d[.:][0-5]\d ?[-–] ?[0-2]?\d[.:][0-5]\d\b/,
+  /\b\d{1,2} ?(?:am|pm|h|hours?|days?)\b|\b24\/7\b/,
+);
+const REFERENCE_BEFORE =
+  /(?:\b(?:ref|reference|invoice|case|account|order|permit|application|id|iban)\b[.:]?(?: ?(?:no|number|code)\b)?[.: ]*|\w[-/]|# ?)$/i;
+const CURRENCY = '[$£€¥₹]|(?:EUR|GBP|USD|CHF|CZK|PLN|Kč|zł|kr|Ft|euros?|pounds|dollars)(?![a-z])';
+const AMOUNT_BEFORE = new RegExp(`(?:${CURRENCY}) ?$`, 'i');
+const AMOUNT_AFTER = new RegExp(`^(?:,\\d\\d|,-)? ?(?:${CURRENCY})`, 'i');
+// The library knows no short numbers, and only the words around "112" say that it is one.
+const SHORT_NUMBERS =
+  /\b(?:call|dial|ring|phone):? (?:1\d\d|999|911|000)(?: or (?:1\d\d|999|911|000))?(?=$|\n|[.,;:!)](?!\d)| (?:if|or|for|in|at|to|and|now|free|first|only|immediately)\b| [(–])/gi;
+const CONTEXT = 40;
+
+/** Where numbers begin with a 0, ten digits without it are something else. */
+function isWrittenInFull(written: string, { number }: NumberFound): boolean {
+  const digits = parseDigits(written);
+  return [number.formatNational(), number.number].some((form) => digits.endsWith(parseDigits(form)));
+}
+
+function isMeantForDialling(text: string, found: NumberFound): boolean {
+  const written = text.slice(found.startsAt, found.endsAt);
+  const before = text.slice(Math.max(0, found.startsAt - CONTEXT), found.startsAt);
+  const isAmount = AMOUNT_BEFORE.test(before) || AMOUNT_AFTER.test(text.slice(found.endsAt, found.endsAt + CONTEXT));
+  // In "0800 555 0142/0800 555 0143" the stroke follows a number, not a reference's prefix.
+  const isReference = REFERENCE_BEFORE.test(before) && !/\d \d+\/$/.test(before);
+  return written.startsWith('+') || (!isAmount && !isReference && isWrittenInFull(written, found));
+}
+
+const findShortNumbers = (text: string): TextLink[] =>
+  [...text.matchAll(SHORT_NUMBERS)].flatMap((phrase) =>
+    [...phrase[0].matchAll(/\d+/g)].map(({ 0: digits, index }) => ({
+      start: phrase.index + index,
+      end: phrase.index + index + digits.length,
+      url: `tel:${digits}`,
+    })),
+  );
+
+/** Without a `country`, only numbers that begin with + can be read. */
+export function findPhoneNumbers(typed: string, country: string): TextLink[] {
+  if (!/\d\d/.test(typed)) return [];
+  const text = masked(typed, /[^\S\n]/g, ' ');
+  const numbers = findPhoneNumbersInText(masked(text, NOT_DIALLED, '\n'), { defaultCountry: country as CountryCode })
+    .filter((found) => isMeantForDialling(text, found))
+    .map(({ startsAt, endsAt, number }) => ({ start: startsAt, end: endsAt, url: `tel:${number.number}` }));
+  return [...numbers, ...findShortNumbers(text)];
+}
