@@ -5,7 +5,7 @@ const APP_ID = 'org.example.resident';
 const CALENDAR_REASON = 'To add the events you choose to your calendar.';
 
 // lib/device/fonts.ts gives their names on each platform.
-const FONT_FILES = [
+export const FONT_FILES = [
   './node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   './node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
   './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf',
@@ -15,13 +15,14 @@ const config: ExpoConfig = {
   name: process.env.EXPO_PUBLIC_TOWN_NAME?.trim() || 'Municipality Resident',
   slug: 'municipality-resident',
   scheme: 'resident',
-  version: '1.0.0',
+  version: '1.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    // A debug build reaches the local Supabase by plain http. A release refuses such a setting by itself.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APP_ID,
@@ -36,6 +37,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
   plugins: [
+    './plugins/withoutDeviceTransfer.js',
     ['expo-font', { fonts: FONT_FILES }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND, enableRemoteNotifications: false }],

@@ -92,7 +92,10 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: '"now" is an argument.' }],
     },
   },
-  { files: ['*.js', 'scripts/**', 'tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ['*.js', 'plugins/**', 'scripts/**', 'tests/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
   {
     ...jest.configs['flat/recommended'],
     files: ['tests/**/*.test.js'],

@@ -49,6 +49,8 @@ module.exports = {
       setupFiles: ['<rootDir>/tests/support/setUpProperties.js'],
     }),
     project('database', ['database'], 'ios', { setupFilesAfterEnv: ['<rootDir>/tests/support/setUpDatabase.js'] }),
+    // Only scripts/test-bundles.ts has exported them.
+    ...(process.env.BUNDLES ? [project('bundles', ['bundles'], 'ios')] : []),
     phone('ios', ['platform']),
     phone('android', ['platform', 'app']),
   ],

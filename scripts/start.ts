@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { expoEnvironment, main, run, type Environment } from './lib/commands';
 import { loadDemoTown, uploadDemoPictures } from './lib/demoTown';
 import { localNetworkAddress, shareOnLocalNetwork } from './lib/localNetwork';
@@ -24,6 +25,10 @@ async function startDemoTown(address: string | undefined): Promise<Environment> 
   return { ...settings, EXPO_PUBLIC_TOWN_NAME: process.env.EXPO_PUBLIC_TOWN_NAME || settings.EXPO_PUBLIC_TOWN_NAME };
 }
 
+/** False also without internet, where Expo's CLI must run offline. */
+const isSignedInToExpo = (): boolean =>
+  spawnSync('expo', ['whoami'], { env: { ...process.env, EXPO_NO_TELEMETRY: '1' }, timeout: 10_000 }).status === 0;
+
 main(async () => {
   const settings = readSettings();
   const hasProject = Boolean(settings.url || settings.key);
@@ -33,13 +38,19 @@ main(async () => {
   const demo = hasProject ? {} : await startDemoTown(address);
   console.log(
     address
-      ? `On a phone on this network, open exp://${address}:8081`
+      ? `On a phone on this network, open exp://${address}:8081 in Expo Go for SDK 58.`
       : 'This computer is on no local network, so no phone can reach it.',
   );
+
+  // Expo Go on an iPhone opens only a project whose CLI is online, and signed in to the same account.
+  const isOnline = isSignedInToExpo();
+  if (address && !isOnline)
+    console.log('An iPhone also needs "npx expo login" here, and Expo Go signed in to that account.');
 
   const hasDisplay = process.platform !== 'linux' || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
   await run('expo', ['start', '--web', ...process.argv.slice(2)], {
     ...expoEnvironment,
+    ...(isOnline && { EXPO_OFFLINE: undefined }),
     ...demo,
     ...(!hasDisplay && { EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' }),
     REACT_NATIVE_PACKAGER_HOSTNAME: address,

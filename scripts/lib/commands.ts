@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 export type Environment = Record<string, string | undefined>;
 
-/** The project needs no Expo account or service, so Expo's commands have no reason to go online. */
+/** Building and testing need no Expo account or service. */
 export const expoEnvironment: Environment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export async function run(

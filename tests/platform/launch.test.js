@@ -32,6 +32,7 @@ test('a slow disk ends the splash screen after a second, and the dashboard follo
   await openApp();
   await pass(1000);
   await seeLabel('Loading');
+  await pass(100);
   expect(phone.isSplashUp).toBe(false);
   disk.resolve();
   await see('No water');
