@@ -3,11 +3,14 @@ const { withNativeWind } = require('nativewind/metro');
 const tsx = require('tsx/cjs/api');
 
 const { settingsTexts } = tsx.require('./constants/texts/settings.ts', __filename);
+const { isUsableCountry } = tsx.require('./lib/rules/links/country.ts', __filename);
 const { isSecretKey } = tsx.require('./lib/rules/settings.ts', __filename);
 
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 // Every way of bundling passes through here, so no bundle can hold a secret key.
 if (settings.some(([, value]) => isSecretKey(value))) throw new Error(settingsTexts.problems.secretKey);
+// Checked here, since the list of countries is too slow to load at launch.
+if (!isUsableCountry(process.env.EXPO_PUBLIC_TOWN_COUNTRY)) throw new Error(settingsTexts.problems.unknownCountry);
 
 const config = getDefaultConfig(__dirname);
 

@@ -22,7 +22,11 @@ async function startDemoTown(address: string | undefined): Promise<Environment> 
   console.log(`Sign-in codes arrive in ${local.mailbox}`);
   console.log('To start the demo town afresh, dated from now: npm run demo\n');
   const settings = demoSettings({ url, key: local.key });
-  return { ...settings, EXPO_PUBLIC_TOWN_NAME: process.env.EXPO_PUBLIC_TOWN_NAME || settings.EXPO_PUBLIC_TOWN_NAME };
+  const own = ['EXPO_PUBLIC_TOWN_NAME', 'EXPO_PUBLIC_TOWN_COUNTRY'].map((name) => [
+    name,
+    process.env[name] || settings[name],
+  ]);
+  return { ...settings, ...Object.fromEntries(own) };
 }
 
 /** False also without internet, where Expo's CLI must run offline. */

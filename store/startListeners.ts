@@ -1,6 +1,7 @@
 import { unsubscribeAll } from './core/watch';
 import { startAccountListener } from './listeners/account';
 import { startClockListener } from './listeners/clock';
+import { startMyReportsListener } from './listeners/myReports';
 import { startOutboxListener } from './listeners/outbox';
 import { startPhotoCleanupListener } from './listeners/photoCleanup';
 import { startPrefetchListener } from './listeners/prefetch';
@@ -17,6 +18,7 @@ export function startListeners(store: AppStore): Unsubscribe {
     startOutboxListener,
     startPhotoCleanupListener,
     startPushListener,
+    startMyReportsListener,
   ];
   return unsubscribeAll(...listeners.map((start) => start(store)));
 }

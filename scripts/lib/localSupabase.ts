@@ -59,6 +59,7 @@ export const demoSettings = ({ url, key }: Pick<LocalSupabase, 'url' | 'key'>): 
   EXPO_PUBLIC_SUPABASE_URL: url,
   EXPO_PUBLIC_SUPABASE_KEY: key,
   EXPO_PUBLIC_TOWN_NAME: 'Riverton',
+  EXPO_PUBLIC_TOWN_COUNTRY: 'GB',
 });
 
 /** Overrides whatever project the settings name. */

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 /** What a slice keeps on the phone. */
 export type StoredFormat<State> = {
   version: number;
+  /** Its storage key, for a slice that has been renamed. */
+  key?: string;
   /** A cache can be fetched again, so an unreadable one is dropped. A record is the person's own, and is kept. */
   kind: 'cache' | 'record';
   schema: v.GenericSchema<unknown, Partial<State>>;
