@@ -1,5 +1,8 @@
 import { createClient } from '@supabase/supabase-js';
+import { secretKeyFrom } from './secretKey.ts';
 
-export const service = createClient(Deno.env.get('SUPABASE_URL')!, Deno.env.get('SUPABASE_SERVICE_ROLE_KEY')!, {
+const secretKey = secretKeyFrom((name) => Deno.env.get(name));
+
+export const service = createClient(Deno.env.get('SUPABASE_URL')!, secretKey, {
   auth: { persistSession: false, autoRefreshToken: false },
 });

@@ -21,9 +21,7 @@ serve(async (request) => {
   if (caller === 'deleted') throw new Refusal(401, 'The account has been deleted.');
 
   const { id, topics } = body.output;
-  await service
-    .from('devices')
-    .upsert({ id, topics: [...new Set(topics)], user_id: caller === 'anonymous' ? null : caller.id })
-    .throwOnError();
+  const account = caller === 'anonymous' ? null : caller.id;
+  await service.rpc('register_device', { device_id: id, chosen_topics: [...new Set(topics)], account }).throwOnError();
   return { done: true };
 });

@@ -1,0 +1,67 @@
+-- The last word on each item of these topics. After an hour only a critical alert that is still current is news.
+create function private.topic_entries(topics text[], after_position bigint) returns jsonb
+language sql stable set search_path = '' as $$
+  select coalesce(jsonb_agg(payload order by is_alarm desc, position), '[]') from (
+    select word.position, is_alarm,
+      word.payload || coalesce(case when alert.id is not null then private.alert_payload(alert) end, '{}') payload
+    from (
+      select distinct on (payload ->> 'item_id') position, topic, payload, (payload ->> 'at')::timestamptz at
+      from private.push_feed where topic = any (topics) and topic is not null and position > after_position
+      order by payload ->> 'item_id', at desc, position desc
+    ) word
+    left join public.alerts alert on alert.id = (word.payload ->> 'item_id')::uuid
+    cross join lateral (select (alert.severity = 'critical' and alert.status <> 'resolved') is true is_alarm) urgency
+    where (word.topic <> 'alerts' or alert.id is not null) and (is_alarm or word.at >= now() - interval '1 hour')
+    order by is_alarm desc, word.position desc limit 500
+  ) picked
+$$;
+
+-- A position past the end is from before the database was restored.
+create function private.feed_cursor(given bigint, start bigint) returns bigint
+language sql stable set search_path = '' as $$
+  select case when given <= private.feed_end() then given else start end
+$$;
+
+-- Takes {device, after, after_personal} and needs no session. Null when there is nothing to say.
+create function private.read_feed(request jsonb) returns jsonb
+language plpgsql stable strict security definer set search_path = '' as $$
+declare
+  feed_end bigint;
+  is_overdue boolean;
+  device public.devices;
+begin
+  select coalesce((select position from private.push_feed order by position desc limit 1), 0),
+    exists (select from private.push_records where due_at < now() - interval '3 seconds')
+  into feed_end, is_overdue;
+  if feed_end = (request ->> 'after')::bigint and not is_overdue then
+    return null;
+  end if;
+
+  select * into device from public.devices where id = request ->> 'device';
+  return jsonb_build_object(
+    'is_registered', found,
+    'cursor', feed_end,
+    'entries', private.topic_entries(device.topics, private.feed_cursor((request ->> 'after')::bigint, device.topics_from)),
+    'has_personal', exists (
+      select from private.push_feed
+      where user_id = device.user_id and position > private.feed_cursor((request ->> 'after_personal')::bigint, device.personal_from)),
+    -- Any device that sees this calls notify, so no scheduler is needed.
+    'is_overdue', is_overdue);
+end $$;
+
+-- The last word on each of the caller's reports. Null unless the device is registered to the caller.
+create function public.read_personal_feed(device_id text, after_position bigint default null) returns jsonb
+language sql stable security definer set search_path = '' as $$
+  select jsonb_build_object('cursor', private.feed_end(), 'entries', (
+    select coalesce(jsonb_agg(payload order by position), '[]') from (
+      select distinct on (payload ->> 'item_id') position, payload from private.push_feed
+      where user_id = device.user_id and position > private.feed_cursor(after_position, device.personal_from)
+        and created_at >= now() - interval '7 days'
+      order by payload ->> 'item_id', (payload ->> 'at')::timestamptz desc, position desc
+    ) word))
+  from public.devices device where id = device_id and user_id = auth.uid()
+$$;
+
+revoke all on function private.topic_entries, private.feed_cursor, private.read_feed, public.read_personal_feed from public;
+grant execute on function private.read_feed to anon, authenticated, service_role;
+grant execute on function public.read_personal_feed to authenticated;
