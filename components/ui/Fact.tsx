@@ -3,20 +3,31 @@ import { View } from 'react-native';
 import { useIsLargeText } from '@/hooks/useLayout';
 import { Caption } from './Caption';
 import type { IconName } from './Icon';
+import { LinkedText } from './LinkedText';
 import { Text } from './Text';
 import { Tile } from './Tile';
 import type { Tone } from './tones';
 
-type Props = { icon: IconName; tone?: Tone; name?: string; text: string };
+type Props = {
+  icon: IconName;
+  tone?: Tone;
+  name?: string;
+  text: string;
+  /** For the town's own words, whose numbers and addresses can be tapped. */
+  isLinked?: boolean;
+  /** A line that stands out above the text. */
+  lead?: string;
+};
 
 /** A row that only says something. */
-export function Fact({ icon, tone = 'muted', name, text }: Props): ReactElement {
+export function Fact({ icon, tone = 'muted', name, text, isLinked, lead }: Props): ReactElement {
   return (
-    <View accessible className="flex-row items-center gap-3 p-3.5">
+    <View accessible={!isLinked} className="flex-row items-center gap-3 p-3.5">
       {!useIsLargeText() && <Tile icon={icon} fill={tone} />}
       <View className="flex-1">
         <Caption text={name} />
-        <Text selectable>{text}</Text>
+        {!!lead && <Text strong>{lead}</Text>}
+        {isLinked ? <LinkedText text={text} /> : <Text selectable>{text}</Text>}
       </View>
     </View>
   );

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useClock } from '@/hooks/useClock';
 import { capitalised, dotted } from '@/lib/rules/phrases';
 import { momentLabel } from '@/lib/rules/timeLabels';
 import { Caption } from './Caption';
 import { Card } from './Card';
+import { LinkedText } from './LinkedText';
 import { Pill, Pills } from './Pill';
 import { Section } from './Section';
 import { Text } from './Text';
@@ -21,19 +22,23 @@ type Entry = {
   signature?: string;
 };
 
-function TimelineEntry({ at, status, tone, text, detail, signature }: Entry): ReactElement {
+const TimelineEntry = memo(function TimelineEntry({ at, status, tone, text, detail, signature }: Entry): ReactElement {
   const when = useClock((now) => capitalised(momentLabel(at, now)));
   return (
-    <View accessible className="gap-1 p-3.5">
+    <View className="gap-1 p-3.5">
       <Pills>
         <Pill text={status} fill={tone} />
         <Caption text={dotted(when, text && signature)} />
       </Pills>
-      {!!detail && <Text selectable>{detail}</Text>}
-      {!!text && <Text selectable>{text}</Text>}
+      {!!detail && (
+        <Text strong selectable>
+          {detail}
+        </Text>
+      )}
+      {!!text && <LinkedText text={text} />}
     </View>
   );
-}
+});
 
 /** Takes entries oldest first, and shows the latest word on top. */
 export const Timeline = ({ title, entries }: { title: string; entries: Entry[] }): ReactElement => (

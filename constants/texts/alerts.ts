@@ -18,3 +18,14 @@ export const alertTexts = {
   facts: { area: 'Area', start: 'Start', end: 'Expected end' },
   timeline: 'Status history',
 };
+
+export const alertChangeTexts = {
+  raised: (from: string, to: string): string => `Raised from ${from} to ${to}.`,
+  lowered: (from: string, to: string): string => `Lowered from ${from} to ${to}.`,
+  areaExtended: (places: string): string => `Area extended to ${places}.`,
+  areaChanged: (from: string, to: string): string => `Area changed from “${from}” to “${to}”.`,
+  startMoved: (from: string, to: string): string => `Start moved from ${from} to ${to}.`,
+  endMoved: (from: string, to: string): string => `Expected end moved from ${from} to ${to}.`,
+  endSet: (to: string): string => `Now expected to end ${to}.`,
+  endRemoved: (from: string): string => `The end is no longer known; it was expected ${from}.`,
+};

@@ -1,5 +1,6 @@
+import { DAY } from '@/constants/durations';
 import { latestFirst } from '../listing';
-import { severities, type Alert } from './alert';
+import { severities, type Alert, type AlertSummary } from './alert';
 
 const OTHERS_SHOWN = 3;
 
@@ -25,3 +26,7 @@ export function foldAlerts(ranked: Alert[]): { critical: Alert[]; others: Alert[
   const rest = ranked.slice(critical.length);
   return { critical, others: rest.slice(0, OTHERS_SHOWN), folded: rest.slice(OTHERS_SHOWN) };
 }
+
+/** A planned critical alert counts as live from a day before it starts. */
+export const isUrgent = ({ severity, status, startsAt }: AlertSummary, now: number): boolean =>
+  severity === 'critical' && status !== 'resolved' && startsAt <= now + DAY;

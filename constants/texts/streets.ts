@@ -1,0 +1,21 @@
+import { counted } from './numbers';
+
+export const streetTexts = {
+  title: 'My streets',
+  purpose:
+    'Add where you live, work or have family. An alert that names one of these places is marked “Your street” and moves up. You still see every other alert.',
+  privacy: 'They stay on this phone and are sent nowhere.',
+  field: 'Street or district',
+  fieldHelp: 'Such as Mill Street or Old Town. Put commas between several.',
+  add: 'Add',
+  added: (names: string[]): string => `Added ${names.join(', ')}.`,
+  remove: (name: string): string => `Remove ${name}`,
+  list: (count: number, most: number): string => `Your streets · ${count} of ${most}`,
+  none: 'No streets yet',
+  namedIn: (count: number): string => `Named in ${counted(count, 'current alert')}`,
+  noName: 'Give the name of a street or district, such as Mill Street.',
+  alreadyListed: 'That is on your list already.',
+  tooLong: (longest: number): string => `A name can have at most ${longest} characters.`,
+  tooMany: (most: number, total: number): string =>
+    `You can keep ${most} streets, and this would make ${total}. Remove some first.`,
+};
