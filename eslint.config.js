@@ -8,7 +8,7 @@ const layers = ['app', 'components', 'hooks', 'store', 'lib/queries', 'lib/devic
 
 // The same within the store. Its set-up files are on top, and any of its folders may import store/types.ts.
 const storeLayers = [
-  ...['startListeners.ts', 'createStore.ts', 'slices.ts', 'listeners'],
+  ...['startListeners.ts', 'backgroundCheck.ts', 'createStore.ts', 'slices.ts', 'listeners'],
   ...['staff', 'push', 'dashboard', 'seen', 'streets', 'outbox', 'reports', 'responses'],
   ...['surveys', 'pages', 'news', 'events', 'alerts', 'drafts', 'toasts', 'account'],
   'core',

@@ -1,6 +1,7 @@
 import { accountSlices } from './account/slice';
 import { alertSlices } from './alerts/slice';
 import { coreSlices } from './core/slices';
+import { draftSlices } from './drafts/slice';
 import { eventSlices } from './events/slice';
 import { newsSlices } from './news/slice';
 import { outboxSlices } from './outbox/slice';
@@ -10,6 +11,7 @@ import { reportSlices } from './reports/slice';
 import { responseSlices } from './responses/slice';
 import { seenSlices } from './seen/slice';
 import { staffSlices } from './staff/slice';
+import { streetSlices } from './streets/slice';
 import { surveySlices } from './surveys/slice';
 import { toastsSlice } from './toasts/slice';
 import { isRestored } from './core/persistence';
@@ -19,6 +21,7 @@ export const slices = {
   ...coreSlices,
   ...accountSlices,
   toasts: toastsSlice,
+  ...draftSlices,
   ...alertSlices,
   ...eventSlices,
   ...newsSlices,
@@ -27,6 +30,7 @@ export const slices = {
   ...responseSlices,
   ...reportSlices,
   ...outboxSlices,
+  ...streetSlices,
   ...seenSlices,
   ...pushSlices,
   ...staffSlices,

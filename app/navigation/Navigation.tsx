@@ -13,10 +13,10 @@ import { settings } from '@/constants/settings';
 import { usePalette } from '@/hooks/usePalette';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { hideSplash } from '@/lib/device/splash';
-import { selectUserId } from '@/store/account/slice';
 import { linkTaken } from '@/store/core/pendingLink';
 import { watch } from '@/store/core/watch';
 import { selectAreCachesRestored } from '@/store/slices';
+import type { RootState } from '@/store/types';
 import { actionToOpen, linking, linkOf, routeOf } from './linking';
 import { isTab, routes, stackName, tabs, type RouteName, type StackParamList, type Tab } from './routes';
 import { Screen } from './Screen';
@@ -28,6 +28,10 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 const bare = { headerShown: false };
 const innerRoutes = (Object.keys(routes) as RouteName[]).filter((name) => !isTab(name));
+
+// Someone whose session has expired has not left, and can sign in again where she is.
+const selectScreensOwner = ({ account: { user, endedSession } }: RootState): string | null =>
+  user?.id ?? (endedSession?.reason === 'expired' ? endedSession.userId : null);
 
 function RoutedScreen({ route }: { route: { name: RouteName; params?: object } }): ReactElement {
   const isRestored = useAppSelector(selectAreCachesRestored);
@@ -81,8 +85,10 @@ export function Navigation(): ReactElement {
   // No screen that one person opened is left for the next.
   useEffect(
     () =>
-      watch(store, selectUserId, (_userId, previousId) => {
-        if (previousId === null || !navigation.isReady()) return;
+      watch(store, selectScreensOwner, (_userId, previousId) => {
+        // After a deletion on another device her form stays, to say so.
+        const wasDeleted = store.getState().account.endedSession?.reason === 'deleted';
+        if (previousId === null || wasDeleted || !navigation.isReady()) return;
         navigation.resetRoot({
           index: navigation.getRootState()?.index,
           routes: tabs.map((tab) => ({ name: stackName(tab) })),

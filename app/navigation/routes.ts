@@ -18,6 +18,7 @@ export const routes = {
   surveys: { path: links.surveys, under: 'more' },
   survey: { path: links.survey(':id'), under: 'surveys' },
   accessibility: { path: links.accessibility, under: 'more' },
+  myStreets: { path: links.myStreets, under: 'more' },
   notifications: { path: links.notifications, under: 'more' },
   signIn: { path: links.signIn, under: 'more' },
   newReport: { path: links.newReport, under: 'more' },

@@ -4,6 +4,7 @@ import { AccessibilityScreen } from '../resident/AccessibilityScreen';
 import { AlertScreen } from '../resident/AlertScreen';
 import { EditReportScreen } from '../resident/EditReportScreen';
 import { EventScreen } from '../resident/EventScreen';
+import { MyStreetsScreen } from '../resident/MyStreetsScreen';
 import { NewReportScreen } from '../resident/NewReportScreen';
 import { NewsItemScreen } from '../resident/NewsItemScreen';
 import { NotFoundScreen } from '../resident/NotFoundScreen';
@@ -39,6 +40,7 @@ export const screens: { [Name in RouteName]: () => ComponentType<ScreenProps<Nam
   surveys: () => SurveysScreen,
   survey: () => SurveyScreen,
   accessibility: () => AccessibilityScreen,
+  myStreets: () => MyStreetsScreen,
   notifications: () => NotificationsScreen,
   signIn: () => SignInScreen,
   newReport: () => NewReportScreen,

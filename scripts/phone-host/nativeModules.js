@@ -89,6 +89,7 @@ module.exports = function installNativeModules({ platform, link, storage, elapse
     },
     ExpoFontLoader: expoModule({ getLoadedFonts: () => [] }),
     ExpoAsset: expoModule({ downloadAsync: async (address) => `file:///${address}` }),
+    ExpoTaskManager: expoModule({ EVENT_NAME: 'TaskManager.executeTask' }),
     ExpoLinking: expoModule({ getLinkingURL: () => url }),
     ExpoCrypto: expoModule({ randomUUID }),
     ExpoNotificationPermissionsModule: expoModule({

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, AppState, Dimensions, Linking, Platform } from 'react-native';
 import { closeApp } from './app';
+import { Upload } from './fakes/xmlHttpRequest';
 import { network } from './network';
 import { listen, phone, resetPhone } from './phone';
 import { closeTown, emptyTown } from './town';
@@ -12,7 +13,7 @@ jest.mock('react-native-worklets', () => mockLeftOut());
 jest.mock('react-native-reanimated', () => mockLeftOut());
 
 expect.extend(require('@testing-library/react-native/matchers'));
-Object.assign(globalThis, globalThis.nodeWeb, { fetch: network.fetch });
+Object.assign(globalThis, globalThis.nodeWeb, { fetch: network.fetch, XMLHttpRequest: Upload });
 
 // Metro compiles Tailwind for the app; do the same here so className becomes real styles.
 beforeAll(async () => {

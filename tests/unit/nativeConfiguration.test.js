@@ -9,7 +9,7 @@ const { manifest } = android.manifest;
 test('iOS asks only for camera, photos, location in use and calendar, each with a plain reason', () => {
   const reason = expect.stringMatching(/^To .*\.$/);
   expect(Object.fromEntries(Object.entries(ios.infoPlist).filter(([name]) => /Usage|Background/.test(name)))).toEqual({
-    UIBackgroundModes: ['processing'],
+    UIBackgroundModes: ['fetch', 'processing'],
     NSCalendarsFullAccessUsageDescription: reason,
     NSCalendarsUsageDescription: reason,
     NSCameraUsageDescription: reason,
