@@ -1,10 +1,14 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useForm, useFormContext, type FieldValues, type UseFormProps, type UseFormReturn } from 'react-hook-form';
+import isEqual from 'fast-deep-equal';
+import { use, useEffect, useRef } from 'react';
+import { useForm, useFormContext, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
 import { logError } from '@/lib/device/log';
 import { asFailure } from '@/lib/rules/failure';
 import { failureText } from '@/lib/rules/failureText';
 import { useBusy } from './useBusy';
+import { useDraft } from './useDraft';
+import { FormScreenContext } from './useFormScreen';
 
 export type CheckedForm<Fields extends FieldValues> = UseFormReturn<Fields> & {
   isDirty: boolean;
@@ -12,26 +16,73 @@ export type CheckedForm<Fields extends FieldValues> = UseFormReturn<Fields> & {
   submit: (work: (fields: Fields) => unknown) => Promise<void>;
   /** The same for work that needs no valid fields. */
   attempt: (work: () => unknown) => Promise<void>;
+  /** For when the work is sent or saved. The fields keep their values. */
+  discardDraft: () => void;
 };
 
-const fieldWork = new WeakMap<object, Promise<void>>();
+type Options<Fields> = {
+  defaultValues?: DefaultValues<Fields>;
+  /** As `defaultValues`, and the form starts again from them whenever they change. */
+  values?: Fields;
+  /** Stores what is typed under this key, which stays the same for as long as the form is mounted. */
+  draftKey?: string;
+  /** Stored beside the values, for `useRestoredData`. */
+  draftData?: unknown;
+};
 
-/** For a field that takes time to fill, as with a photo: a submit waits for it, so nothing is left out. */
-export function useFieldWork(): (work: () => Promise<void>) => Promise<void> {
-  const { control } = useFormContext();
-  return (work) => {
-    const done = Promise.allSettled([fieldWork.get(control)]).then(work);
-    fieldWork.set(control, done);
-    return done;
+/** By form: resolves to whether all the field work now under way succeeded. */
+const fieldWork = new WeakMap<object, Promise<boolean>>();
+
+/**
+ * For a field that takes time to fill, as with a photo. A submit waits for it, so nothing is left out.
+ * If the work throws, the field of that name gets the error, and a submit that was waiting stops.
+ */
+export function useFieldWork(
+  name = 'root',
+  describe: (error: unknown) => string = failureText,
+): (work: () => Promise<void>) => Promise<void> {
+  const { control, setError, clearErrors } = useFormContext();
+
+  async function succeeds(work: () => Promise<void>): Promise<boolean> {
+    clearErrors(name);
+    try {
+      await work();
+      return true;
+    } catch (error) {
+      logError('fill a field', error);
+      setError(name, { type: asFailure(error).kind, message: describe(error) });
+      return false;
+    }
+  }
+
+  return async (work) => {
+    const all = Promise.resolve(fieldWork.get(control) ?? true).then(async (soFar) => (await succeeds(work)) && soFar);
+    fieldWork.set(control, all);
+    await all;
+    if (fieldWork.get(control) === all) fieldWork.delete(control);
   };
 }
 
 export function useCheckedForm<Fields extends FieldValues>(
   schema: v.GenericSchema<unknown, Fields>,
-  options: Pick<UseFormProps<NoInfer<Fields>>, 'defaultValues' | 'values'>,
+  { defaultValues, values, draftKey, draftData }: Options<NoInfer<Fields>>,
 ): CheckedForm<Fields> {
-  const form = useForm({ ...options, resolver: standardSchemaResolver(schema as v.GenericSchema<Fields>) });
+  const screen = use(FormScreenContext);
   const [, runOnce] = useBusy();
+  const form = useForm<Fields>({
+    defaultValues: (values as DefaultValues<Fields> | undefined) ?? defaultValues,
+    resolver: standardSchemaResolver(schema as v.GenericSchema<Fields>),
+    // It would pass over a question that has no text field. The screen scrolls instead.
+    shouldFocusError: false,
+  });
+  const draft = useDraft(form, draftKey, draftData);
+
+  // The library's own `values` also resets on mounting, which would undo a restored draft.
+  const appliedValues = useRef(values);
+  useEffect(() => {
+    if (values && !isEqual(values, appliedValues.current)) form.reset(values, { keepFieldsRef: true });
+    appliedValues.current = values;
+  }, [form, values]);
 
   async function attempt(work: () => unknown): Promise<void> {
     form.clearErrors();
@@ -45,9 +96,16 @@ export function useCheckedForm<Fields extends FieldValues>(
 
   const submit = (work: (fields: Fields) => unknown): Promise<void> =>
     runOnce(async () => {
-      await fieldWork.get(form.control);
-      await form.handleSubmit((fields) => attempt(() => work(fields)))();
+      const unlock = screen.addLock();
+      draft.renew();
+      try {
+        if (await (fieldWork.get(form.control) ?? true))
+          await form.handleSubmit((fields) => attempt(() => work(fields)))();
+      } finally {
+        unlock();
+      }
+      if (Object.keys(form.getErrors()).some((name) => name !== 'root')) screen.scrollToFirstError();
     });
 
-  return { ...form, isDirty: form.formState.isDirty, attempt, submit };
+  return { ...form, isDirty: draft.isDirty, attempt, submit, discardDraft: draft.discard };
 }

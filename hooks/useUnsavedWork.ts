@@ -1,13 +1,9 @@
-import { createContext, use, useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
+import { FormScreenContext } from './useFormScreen';
 
-/** Provided by the screen, which asks before it is left. `change` is +1 or -1. */
-export const UnsavedWorkContext = createContext<(change: number) => void>(() => undefined);
-
-export function useUnsavedWork(isUnsaved: boolean): void {
-  const count = use(UnsavedWorkContext);
-  useEffect(() => {
-    if (!isUnsaved) return;
-    count(1);
-    return () => count(-1);
-  }, [count, isUnsaved]);
+/** Makes the screen ask before it is left. */
+export function useUnsavedWork(isUnsaved: boolean, onLeft?: () => void): void {
+  const { addUnsavedWork } = use(FormScreenContext);
+  const discard = useEffectEvent(() => onLeft?.());
+  useEffect(() => (isUnsaved ? addUnsavedWork(() => discard()) : undefined), [addUnsavedWork, isUnsaved]);
 }

@@ -12,7 +12,7 @@ export function SignInScreen(): ReactElement {
   const showToast = useShowToast();
   const account = useAppSelector((state) => state.account);
   return (
-    <FormScreen title={account.user ? accountTexts.title : accountTexts.signIn}>
+    <FormScreen isForAnyone title={account.user ? accountTexts.title : accountTexts.signIn}>
       {(close) => {
         if (!isRestored(account)) return <Placeholder />;
         if (account.user) return <AccountDetail user={account.user} />;

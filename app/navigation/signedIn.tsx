@@ -1,13 +1,11 @@
 import type { ComponentType, ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { SignInNeeded } from '@/components/account/SignInNeeded';
 import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Scroll } from '@/components/ui/Scroll';
-import { links } from '@/constants/links';
 import { accountTexts } from '@/constants/texts/account';
 import { reportTexts } from '@/constants/texts/reports';
 import { staffTexts } from '@/constants/texts/staff';
-import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppSelector } from '@/hooks/useStore';
 import { useRefreshedUser } from '@/hooks/useUser';
 import type { User } from '@/lib/rules/account/user';
@@ -30,7 +28,6 @@ export function signedIn<Name extends RouteName>(
   return function SignedIn(params: ScreenProps<Name>): ReactElement {
     const user = useRefreshedUser(roles !== undefined);
     const isKnown = useAppSelector((state) => isRestored(state.account));
-    const openLink = useOpenLink();
     if (user && (!roles || roles.includes(user.role)))
       return <Private key={`${user.id}/${user.departmentId}`} {...params} user={user} />;
     return (
@@ -38,11 +35,7 @@ export function signedIn<Name extends RouteName>(
         <Scroll>
           {!isKnown && <Placeholder />}
           {user && <Notice icon="lock" title={accountTexts.staffOnly} />}
-          {isKnown && !user && (
-            <Notice icon="lock" title={accountTexts.signInNeeded}>
-              <Button label={accountTexts.signIn} onPress={() => openLink(links.signIn)} />
-            </Notice>
-          )}
+          {isKnown && !user && <SignInNeeded />}
         </Scroll>
       </Screen>
     );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldError } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useIsLocked } from '@/hooks/useFormScreen';
 import { fonts } from '@/lib/device/fonts';
 import { Field } from '../ui/Field';
 
@@ -12,6 +13,7 @@ export function TextField({ name, label, help, ...input }: Props): ReactElement 
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController<Record<string, string | string[]>>({ name });
+  const isLocked = useIsLocked();
   const isList = Array.isArray(value);
   const error = [fieldState.error as FieldError | FieldError[]].flat().find(Boolean)?.message;
   return (
@@ -19,6 +21,7 @@ export function TextField({ name, label, help, ...input }: Props): ReactElement 
       <TextInput
         {...input}
         ref={ref}
+        readOnly={isLocked || input.readOnly}
         aria-label={label}
         aria-invalid={!!error}
         value={isList ? value.join('\n') : value}

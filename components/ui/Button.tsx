@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useBusy } from '@/hooks/useBusy';
+import { useIsLocked } from '@/hooks/useFormScreen';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -25,11 +26,13 @@ type Props = {
 
 export function Button({ label, onPress, look = 'solid', icon, className = '' }: Props): ReactElement {
   const [isBusy, run] = useBusy();
+  const isLocked = useIsLocked();
   const { box, colour } = looks[look];
   return (
     <Touch
       label={label}
       aria-busy={isBusy}
+      disabled={isLocked && !isBusy}
       onPress={() => run(onPress)}
       className={`flex-row items-center justify-center ${box} ${className}`}
     >

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLocked } from '@/hooks/useFormScreen';
 import { useIsLargeText } from '@/hooks/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ type Props<Value extends string> = {
 /** Chooses one of a few. The chosen one has a tick, so nothing rests on colour. */
 export function Chips<Value extends string>({ label, options, value, onChange, stretch }: Props<Value>): ReactElement {
   const segment = useIsLargeText() ? 'grow rounded-button' : 'flex-1 rounded-button';
+  const isLocked = useIsLocked();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {(Object.entries(options) as [Value, string][]).map(([option, text]) => {
@@ -27,6 +29,7 @@ export function Chips<Value extends string>({ label, options, value, onChange, s
             role="radio"
             aria-checked={isChosen}
             label={text}
+            disabled={isLocked}
             onPress={() => onChange(option)}
             className={`max-w-full flex-row items-center justify-center gap-1.5 border px-3.5 ${
               stretch ? segment : 'rounded-bar'

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
+import { LockContext } from '@/hooks/useFormScreen';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -24,8 +25,11 @@ function Dialog({
             <Text>{message}</Text>
           </ScrollView>
           <View className="gap-3 px-5 pb-5 pt-2">
-            <Button look={isSafe ? 'solid' : 'danger'} label={action} onPress={() => onClose(true)} />
-            <Button look="outline" label={commonTexts.cancel} onPress={() => onClose(false)} />
+            {/* A save may be waiting for this answer. */}
+            <LockContext value={false}>
+              <Button look={isSafe ? 'solid' : 'danger'} label={action} onPress={() => onClose(true)} />
+              <Button look="outline" label={commonTexts.cancel} onPress={() => onClose(false)} />
+            </LockContext>
           </View>
         </View>
       </View>

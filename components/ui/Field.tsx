@@ -1,5 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useErrorPlace } from '@/hooks/useFormScreen';
 import { announce } from '@/lib/device/announce';
 import { spoken } from '@/lib/rules/phrases';
 import { Caption } from './Caption';
@@ -14,7 +15,7 @@ export function ErrorLine({ text, about }: { text: string; about?: string }): Re
 type Props = PropsWithChildren<{ label: string; help?: string; error?: string }>;
 
 export const Field = ({ label, help, error, children }: Props): ReactElement => (
-  <View className="gap-1.5">
+  <View ref={useErrorPlace(!!error)} collapsable={false} className="gap-1.5">
     <Text strong>{label}</Text>
     <Caption text={help} className="-mt-1" />
     {children}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLocked } from '@/hooks/useFormScreen';
 import { spoken } from '@/lib/rules/phrases';
 import { Caption } from './Caption';
 import { Icon } from './Icon';
@@ -14,6 +15,7 @@ export const Toggle = ({ label, help, isOn, onChange, className = '' }: Props): 
     role="switch"
     aria-checked={isOn}
     label={spoken(label, help)}
+    disabled={useIsLocked()}
     onPress={() => onChange(!isOn)}
     className={`flex-row items-center gap-3 ${className}`}
   >

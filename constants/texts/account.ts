@@ -1,5 +1,8 @@
 import { counted } from './numbers';
 
+const signInAgain = (unsent: number): string =>
+  unsent === 0 ? 'Sign in again to continue' : `Sign in again to send your ${unsent === 1 ? 'report' : 'reports'}`;
+
 export const accountTexts = {
   title: 'Account',
   signIn: 'Sign in',
@@ -20,9 +23,17 @@ export const accountTexts = {
   staffOnly: 'Your account has no access to this',
   signOut: 'Sign out',
   signedOut: 'You are signed out.',
-  unsent: (count: number): { title: string; message: string; action: string } => ({
-    title: `${counted(count, 'report')} not sent yet`,
-    message: 'Unsent reports stay on this phone, and go out when you sign in here again.',
+  signInAgain,
+  keptForYou: 'What you wrote is kept on this phone, and shows only to you.',
+  expired: (unsent: number): string => `Your session has ended. ${signInAgain(unsent)}.`,
+  unsent: (reports: number, drafts: number): { title: string; message: string; action: string } => ({
+    title: reports > 0 ? `${counted(reports, 'report')} not sent yet` : counted(drafts, 'unfinished form'),
+    message: [
+      reports > 0 && 'Unsent reports stay on this phone, and go out when you sign in here again.',
+      drafts > 0 && `Signing out deletes what you entered in ${counted(drafts, 'unfinished form')}.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
     action: 'Sign out anyway',
   }),
   delete: 'Delete account',
@@ -33,4 +44,7 @@ export const accountTexts = {
     action: 'Delete for good',
   },
   deleted: 'Your account has been deleted.',
+  deletedElsewhere: 'This account has been deleted, so you are signed out.',
+  deletedWithTextKept:
+    'Nothing was sent, because your account no longer exists. Submit again to sign in with a new one.',
 };

@@ -13,6 +13,8 @@ export const formTexts = {
   remove: (what: string): string => `Remove ${what.toLowerCase()}`,
   set: (what: string): string => `Set ${what.toLowerCase()}`,
   leave: { title: 'Leave without saving?', message: 'What you have entered here will be lost.', action: 'Leave' },
+  draftTooLarge: 'This is too long to keep on your phone. Your latest changes will be lost if the app closes.',
+  diskFull: 'Your phone has no space to keep this. Your latest changes will be lost if the app closes.',
   failures: {
     unreachable: 'Couldn’t reach the town’s server. Nothing you entered is lost: check your connection and try again.',
     noSession: 'Couldn’t confirm that you are signed in. Check your connection and try again.',
@@ -25,7 +27,10 @@ export const formTexts = {
     not_allowed: 'Your account is not allowed to do this.',
     gone: 'This is no longer available.',
     conflict:
-      'This was changed after you opened it. Your text is kept here: save again to apply it on top of that change.',
+      'This was changed after you opened it, so nothing was saved or deleted. The form now has that change as well as yours: check it, then try again.',
+    choice_needed: 'Choose which version to keep, then try again.',
+    already_saved: 'Your earlier try did arrive. What you changed since is still here: check it, then save again.',
+    empty_body: 'Write the text before publishing.',
     picture_gone: 'The picture was deleted after you opened this. Remove it here, then choose it again if you want it.',
     illegal_move: 'That change of status is no longer possible.',
     survey_closed: surveyTexts.closed,

@@ -1,31 +1,63 @@
+import { MINUTE } from '@/constants/durations';
 import { clearBanners } from '@/lib/device/notifications';
 import { fetchUser, requestAccountDeletion, verifyCode } from '@/lib/queries/account';
 import { endSession } from '@/lib/queries/clients/session';
 import type { User } from '@/lib/rules/account/user';
 import type { Read } from '../core/reads/load';
 import type { Thunk } from '../types';
-import { accountDeleted, privateDataWiped, userChanged } from './slice';
+import { signInStepChanged } from './signInStep';
+import {
+  accountDeleted,
+  deletionChanged,
+  privateDataWiped,
+  selectUserId,
+  sessionEnded,
+  signedOut,
+  userChanged,
+  type EndedSession,
+} from './slice';
+
+// Text older than this may be on a phone that its owner no longer has.
+const STILL_AT_THE_PHONE = 15 * MINUTE;
 
 export const signIn =
   (email: string, code: string): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { saveNow }) => {
+  async (dispatch, getState, { saveNow }) => {
     const id = await verifyCode(email, code);
+    const ended = getState().account.endedSession;
+    // Her address now has another id, so the session had ended because the account was deleted.
+    if (ended?.reason === 'expired' && ended.email === email && ended.userId !== id) {
+      dispatch(sessionEnded({ reason: 'deleted', userId: ended.userId, keptSince: 0 }));
+      dispatch(accountDeleted(ended.userId));
+    }
     // Stored before the new user is, so the phone never holds one person's lists beside another's name.
     dispatch(privateDataWiped());
     await saveNow();
     dispatch(userChanged({ id, email, role: 'resident', departmentId: null }));
+    dispatch(signInStepChanged({ email: '', isCodeSent: false }));
     await saveNow();
   };
 
-/** For this device only, and needs no network. Unsent reports wait for their owner. */
-export const signOut =
-  (): Thunk<Promise<void>> =>
+const forgetUser =
+  (ended?: EndedSession): Thunk<Promise<void>> =>
   async (dispatch, _getState, { saveNow }) => {
     await endSession();
-    dispatch(userChanged(null));
+    dispatch(ended ? sessionEnded(ended) : userChanged(null));
+    if (ended?.reason === 'deleted') dispatch(accountDeleted(ended.userId));
     dispatch(privateDataWiped());
     // A reply to a report may still be in the notification tray.
     await Promise.all([saveNow(), clearBanners()]);
+  };
+
+/** For this device only, and needs no network. Drafts go; unsent reports wait for their owner. */
+export const signOut =
+  (userId: string): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { allRestored, saveNow }) => {
+    await allRestored();
+    dispatch(signedOut(userId));
+    // Stored while she is still the user, so that an interruption leaves nothing of hers behind.
+    await saveNow();
+    await dispatch(forgetUser());
   };
 
 const forgetAccount =
@@ -33,15 +65,52 @@ const forgetAccount =
   async (dispatch, _getState, { allRestored }) => {
     await allRestored();
     dispatch(accountDeleted(userId));
-    await dispatch(signOut());
+    await dispatch(signOut(userId));
+  };
+
+/** For when the server no longer knows the session, or the account. */
+export const loseSession =
+  (userId: string, reason: EndedSession['reason']): Thunk<Promise<void>> =>
+  async (dispatch, getState, { allRestored }) => {
+    await allRestored();
+    const { user, deletion } = getState().account;
+    if (user?.id !== userId) return;
+    if (deletion) return dispatch(forgetAccount(userId));
+    await dispatch(
+      forgetUser(
+        reason === 'expired'
+          ? { reason, userId, email: user.email }
+          : { reason, userId, keptSince: Date.now() - STILL_AT_THE_PHONE },
+      ),
+    );
+  };
+
+const finishDeletion =
+  (userId: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await requestAccountDeletion(userId);
+    if (selectUserId(getState()) === userId) await dispatch(forgetAccount(userId));
   };
 
 export const deleteAccount =
   (userId: string): Thunk<Promise<void>> =>
-  async (dispatch) => {
-    await requestAccountDeletion(userId);
-    await dispatch(forgetAccount(userId));
+  async (dispatch, getState, { saveNow }) => {
+    dispatch(deletionChanged('underWay'));
+    await saveNow();
+    try {
+      await dispatch(finishDeletion(userId));
+    } catch (error) {
+      // She is told that it failed, so it is not tried again behind her back.
+      if (selectUserId(getState()) === userId) dispatch(deletionChanged('unconfirmed'));
+      throw error;
+    }
   };
+
+/** Finishes a deletion that the end of the app cut short. */
+export const resumeDeletion = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const { user, deletion } = getState().account;
+  if (user && deletion === 'underWay') await dispatch(finishDeletion(user.id));
+};
 
 export const userRead = (userId: string): Read<User[]> => ({
   key: `user/${userId}`,
@@ -49,8 +118,9 @@ export const userRead = (userId: string): Read<User[]> => ({
   fetch: () => fetchUser(userId),
   apply:
     ([user]) =>
-    (dispatch) => {
-      if (user) dispatch(userChanged(user));
-      else void dispatch(forgetAccount(userId));
+    (dispatch, getState) => {
+      if (!user) return void dispatch(loseSession(userId, 'deleted'));
+      dispatch(userChanged(user));
+      if (getState().account.deletion === 'unconfirmed') dispatch(deletionChanged(null));
     },
 });

@@ -53,7 +53,7 @@ export function persisted<State>(
   }
 
   const config: PersistConfig<State> & { deserialize: false } = {
-    key: storageKey(name),
+    key: storageKey(format.key ?? name),
     keyPrefix: '',
     storage: { getItem, setItem, removeItem: storage.remove },
     serialize: false,
