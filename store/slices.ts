@@ -1,5 +1,6 @@
 import { accountSlices } from './account/slice';
 import { alertSlices } from './alerts/slice';
+import { calendarSlices } from './calendar/slice';
 import { coreSlices } from './core/slices';
 import { draftSlices } from './drafts/slice';
 import { eventSlices } from './events/slice';
@@ -25,6 +26,7 @@ export const slices = {
   ...alertSlices,
   ...eventSlices,
   ...newsSlices,
+  ...calendarSlices,
   ...pageSlices,
   ...surveySlices,
   ...responseSlices,
