@@ -1,9 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { settings } from '@/constants/settings';
 import { useBottomSpace } from '@/hooks/useLayout';
 import { useOpenOutside } from '@/hooks/useOpenOutside';
 import { usePalette } from '@/hooks/usePalette';
 import type { Loadable } from '@/hooks/useRead';
+import { useAppSelector } from '@/hooks/useStore';
 import { DocumentView } from '@/lib/device/DocumentView';
 import { useTextScale } from '@/lib/device/textScale';
 import { pictureUrl } from '@/lib/queries/pictures';
@@ -20,23 +22,40 @@ export function RichText({ title, caption, coverUrl, bodyHtml }: Article): React
     () =>
       articleDocument(
         { title, caption, coverUrl, bodyHtml },
-        { palette, textScale, bottomSpace, ownPicturesUrl: pictureUrl('') },
+        { palette, textScale, bottomSpace, ownPicturesUrl: pictureUrl(''), country: settings.townCountry },
       ),
     [title, caption, coverUrl, bodyHtml, palette, textScale, bottomSpace],
   );
 
-  return <DocumentView html={html} label={title} background={palette.page} onLink={(url) => void open(url)} />;
+  const hasPictures = !!coverUrl || html.includes('<img');
+  const pictureAttempt = useAppSelector((state) => (hasPictures ? state.appState.refetchCount : 0));
+
+  return (
+    <DocumentView
+      html={html}
+      label={title}
+      background={palette.page}
+      pictureAttempt={pictureAttempt}
+      onLink={(url) => void open(url)}
+    />
+  );
 }
 
-type Props = { article: Article | undefined; state: Loadable; empty?: EmptyProps; heading?: ReactElement };
+type Props = PropsWithChildren<{
+  article: Article | undefined;
+  state: Loadable;
+  empty?: EmptyProps;
+  heading?: ReactElement;
+}>;
 
-/** A page that is one article. Until that is there, it shows `heading` and the reason. */
-export function ArticlePage({ article, state, empty, heading }: Props): ReactElement {
+/** A page that is one article. Until that is there, it shows `heading`, the reason and `children`. */
+export function ArticlePage({ article, state, empty, heading, children }: Props): ReactElement {
   if (!article) {
     return (
       <Scroll>
         {heading}
         <LoadState of={state} empty={empty} />
+        {children}
       </Scroll>
     );
   }

@@ -1,7 +1,14 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type { DocumentViewProps } from './DocumentView';
 
-export function DocumentView({ html, label, background, onLink }: DocumentViewProps): ReactElement {
+export function DocumentView({ html, label, background, pictureAttempt, onLink }: DocumentViewProps): ReactElement {
+  const frame = useRef<HTMLIFrameElement>(null);
+  // A copy asks for its picture again, and gets one that had loaded from memory.
+  useEffect(() => {
+    const pictures = frame.current?.contentDocument?.querySelectorAll('img, [style]');
+    pictures?.forEach((picture) => picture.replaceWith(picture.cloneNode()));
+  }, [pictureAttempt]);
+
   const adopt = (page: Document | null): void => {
     document.fonts.forEach((face) => page?.fonts.add(face));
     page?.addEventListener('click', (event) => {
@@ -15,6 +22,7 @@ export function DocumentView({ html, label, background, onLink }: DocumentViewPr
     <iframe
       // A new frame for new content: reloading one would add a step to the browser's history.
       key={html}
+      ref={frame}
       title={label}
       srcDoc={html}
       // No scripts run inside. The same origin only lets this page hear the clicks.

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { isUsableCountry } from '@/lib/rules/links/country';
 import { settingsProblem } from '@/lib/rules/settings';
 
 const token = (role) => `eyJhbGciOiJIUzI1NiJ9.${Buffer.from(JSON.stringify({ role })).toString('base64url')}.signature`;
@@ -39,4 +40,14 @@ test('with neither settings nor the supabase command, starting says in two lines
     expect.stringContaining('install the Supabase CLI'),
     expect.stringContaining('EXPO_PUBLIC_SUPABASE_URL'),
   ]);
+});
+
+test('a country that has no phone numbers stops the start and every bundle; an empty or lower-case one does not', () => {
+  for (const parameters of [['metro.config.js'], ['--import', 'tsx', 'scripts/start.ts']]) {
+    expect(runNode(parameters, { EXPO_PUBLIC_TOWN_COUNTRY: 'UK' })).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('two-letter ISO code'),
+    });
+  }
+  expect([undefined, '', ' gb ', 'CZ', 'Czechia'].map(isUsableCountry)).toEqual([true, true, true, true, false]);
 });

@@ -1,5 +1,5 @@
 import { LinkifyIt } from 'linkify-it';
-import { masked, type TextLink } from './textLink';
+import { isSafeLink, masked, type TextLink } from './textLink';
 
 // Beside the library's own, which are the countries' and the oldest general ones.
 const MORE_ENDINGS = ['app', 'city', 'example', 'online', 'site', 'town'];
@@ -25,3 +25,10 @@ export const findAddresses = (text: string): TextLink[] =>
       return { start, end, url: schema === '' || schema === 'www.' ? `https://${raw}` : url };
     },
   );
+
+/** Where a link leads whose address may lack its scheme. Undefined if that is nowhere safe. */
+export function linkTarget(written: string): string | undefined {
+  if (isSafeLink(written)) return written;
+  const [address] = findAddresses(written);
+  return address?.start === 0 && address.end === written.length ? address.url : undefined;
+}

@@ -21,11 +21,13 @@ const AMOUNT_AFTER = new RegExp(`^(?:,\\d\\d|,-)? ?(?:${CURRENCY})`, 'i');
 const SHORT_NUMBERS =
   /\b(?:call|dial|ring|phone):? (?:1\d\d|999|911|000)(?: or (?:1\d\d|999|911|000))?(?=$|\n|[.,;:!)](?!\d)| (?:if|or|for|in|at|to|and|now|free|first|only|immediately)\b| [(–])/gi;
 const CONTEXT = 40;
+const FEWEST_DIGITS = 7;
 
 /** Where numbers begin with a 0, ten digits without it are something else. */
 function isWrittenInFull(written: string, { number }: NumberFound): boolean {
   const digits = parseDigits(written);
-  return [number.formatNational(), number.number].some((form) => digits.endsWith(parseDigits(form)));
+  const forms = [number.formatNational(), number.number];
+  return digits.length >= FEWEST_DIGITS && forms.some((form) => digits.endsWith(parseDigits(form)));
 }
 
 function isMeantForDialling(text: string, found: NumberFound): boolean {

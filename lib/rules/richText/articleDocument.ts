@@ -1,11 +1,13 @@
 import { escape } from 'html-escaper';
 import type { Palette } from '@/constants/palette';
+import { linkedHtml } from './linkedHtml';
 import { safeHtml } from './safeHtml';
 
 export type Article = { title: string; caption: string; coverUrl?: string; bodyHtml: string };
 
-type Look = { palette: Palette; textScale: number; bottomSpace: number; ownPicturesUrl: string };
+type Look = { palette: Palette; textScale: number; bottomSpace: number; ownPicturesUrl: string; country: string };
 
+// A picture has an ::after only when it failed to load, and there it hides the broken-picture sign.
 const styles = ({ palette, textScale, bottomSpace }: Look): string => `
 html { background: ${palette.page}; color: ${palette.ink}; -webkit-text-size-adjust: none;
   font: ${15 * textScale}px/1.55 Inter, -apple-system, Roboto, sans-serif }
@@ -15,7 +17,8 @@ h1, h2, h3, h4, h5, h6, b, strong, th { font-weight: 600 }
 header h1 { font-size: 1.33rem; margin: 0 }
 header p { color: ${palette.muted}; font-size: 0.87rem; margin: 4px 0 16px }
 a[href] { color: ${palette.brand} }
-img { max-width: 100% }
+img { max-width: 100%; position: relative }
+img::after { content: attr(alt); position: absolute; inset: 0; background: ${palette.page}; color: ${palette.muted} }
 .cover { height: 190px; border-radius: 16px; margin-bottom: 16px; background: ${palette['info-wash']} center / cover }
 table { display: block; overflow-x: auto; border-collapse: collapse }
 td, th { border: 1px solid ${palette.line}; padding: 8px 12px; text-align: left }
@@ -33,8 +36,8 @@ export function articleDocument({ title, caption, coverUrl, bodyHtml }: Article,
     : '';
   return `<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
-<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="viewport" content="width=device-width, initial-scale=1"><base target="_blank">
 <title>${escape(title)}</title><style>${styles(look)}</style></head>
 <body><main><header>${cover}<h1>${escape(title)}</h1><p>${escape(caption)}</p></header>
-${safeHtml(bodyHtml, look.ownPicturesUrl)}</main></body></html>`;
+${linkedHtml(safeHtml(bodyHtml, look.ownPicturesUrl), look.country)}</main></body></html>`;
 }

@@ -1,6 +1,61 @@
-import { marked } from 'marked';
+import MarkdownIt, { type StateBlock, type StateInline } from 'markdown-it';
+import { linkTarget } from '../links/addresses';
 import { safeHtml } from './safeHtml';
 
-/** A line break stays one, and what only looks like a tag, such as <Mill Street>, stays as text. */
+const LINK = /\[[^\]]+\]\([^\s)]\S*\)/y;
+// In "Hurry![Book here](…)" the mark ends a sentence.
+const PICTURE = /(?<!\S)!\[[^\]]*\]\([^\s)]\S*\)/y;
+const BOLD = /(?<!\*)\*\*(?!\*)/y;
+const DASH_ITEM = /^-\s+[^\s-]/;
+const HEADING = /^#+\s+.*[^#\s]\s*$/;
+
+// Without its indent, or the dash of the list item that it is in.
+const lineAt = ({ src, bMarks, tShift, eMarks }: StateBlock, line: number): string =>
+  src.slice(bMarks[line]! + tShift[line]!, eMarks[line]).trim();
+
+const cellCount = (row: string): number => row.replace(/^\||\|$/g, '').split('|').length;
+
+// The library would drop the cells that the header has no column for.
+function hasRoomForEveryCell(state: StateBlock, header: number): boolean {
+  const columns = cellCount(lineAt(state, header));
+  for (let line = header; line < state.lineMax && !state.isEmpty(line); line += 1) {
+    if (cellCount(lineAt(state, line)) > columns) return false;
+  }
+  return true;
+}
+
+const parser = new MarkdownIt('zero', { breaks: true }).enable('newline');
+parser.normalizeLink = (url) => linkTarget(url) ?? '';
+parser.validateLink = (url) => url !== '';
+
+/** Turns on one of the library's rules, but only where `applies`: each also knows marks that people type as text. */
+function allowBlock(name: string, applies: (state: StateBlock, line: number) => boolean): void {
+  const [rule] = new MarkdownIt('zero').enable(name).block.ruler.getRules('');
+  parser
+    .enable(name)
+    .block.ruler.at(
+      name,
+      (state, line, end, silent) =>
+        rule!(state, line, end, true) && applies(state, line) && rule!(state, line, end, silent),
+      { alt: ['paragraph', 'blockquote'] },
+    );
+}
+
+function allowInline(name: string, pattern: RegExp): void {
+  const rule = new MarkdownIt('zero').enable(name).inline.ruler.getRules('').at(-1);
+  parser.enable(name).inline.ruler.at(name, (state: StateInline, silent) => {
+    pattern.lastIndex = state.pos;
+    return pattern.test(state.src) && rule!(state, silent);
+  });
+}
+
+allowBlock('heading', (state, line) => HEADING.test(lineAt(state, line)));
+allowBlock('list', (state, line) => DASH_ITEM.test(lineAt(state, line)));
+allowBlock('table', hasRoomForEveryCell);
+allowInline('emphasis', BOLD);
+allowInline('link', LINK);
+allowInline('image', PICTURE);
+
+/** Bold, headings, dash lists, links, tables and the town's own pictures are markup. All else stays as typed. */
 export const htmlOfMarkdown = (source: string, ownPicturesUrl: string): string =>
-  safeHtml(marked.parse(source, { async: false, breaks: true }), ownPicturesUrl, 'text');
+  safeHtml(parser.render(source), ownPicturesUrl);
