@@ -12,6 +12,7 @@ import { accountTexts } from '@/constants/texts/account';
 import { commonTexts } from '@/constants/texts/common';
 import { moreTexts } from '@/constants/texts/more';
 import { notificationTexts } from '@/constants/texts/notifications';
+import { pageTexts } from '@/constants/texts/pages';
 import { reportTexts } from '@/constants/texts/reports';
 import { staffTexts } from '@/constants/texts/staff';
 import { surveyTexts } from '@/constants/texts/surveys';
@@ -39,11 +40,22 @@ export function MoreScreen(): ReactElement {
         <Section title={moreTexts.app}>
           <Card divided>
             <Row
+              link={links.myStreets}
+              title={moreTexts.streets}
+              caption={moreTexts.streetsHelp}
+              leading={<Tile icon="map-pin" fill="brand" />}
+            />
+            <Row
               link={links.notifications}
               title={notificationTexts.title}
               leading={<Tile icon="bell" fill="warning" />}
             />
-            <Row link={links.accessibility} title={moreTexts.declaration} leading={<Tile icon="eye" fill="info" />} />
+            <Row
+              link={links.accessibility}
+              title={pageTexts.titles.accessibility}
+              leading={<Tile icon="eye" fill="info" />}
+            />
+            <Row link={links.privacy} title={pageTexts.titles.privacy} leading={<Tile icon="lock" fill="good" />} />
             <Row
               link={links.signIn}
               title={user ? accountTexts.title : accountTexts.signIn}

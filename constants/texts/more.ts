@@ -1,8 +1,7 @@
 export const moreTexts = {
   takePart: 'Take part',
   app: 'This app',
-  accessibility: 'Accessibility',
+  streets: 'My streets',
+  streetsHelp: 'See alerts for your streets first',
   declaration: 'Accessibility declaration',
-  declarationUpdated: (date: string): string => `Updated ${date}`,
-  noDeclaration: 'The town has not published its accessibility declaration yet',
 };

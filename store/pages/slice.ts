@@ -1,20 +1,41 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { bodySchema } from '@/lib/rules/richText/body';
+import { bodySchema, type Body } from '@/lib/rules/richText/body';
+import type { PageSlug } from '@/lib/rules/staticPages';
 import type { StoredFormat } from '../core/storedFormat';
 
-const schema = v.object({ bodies: v.array(bodySchema), checkedAt: v.nullable(v.number()) });
+/** `body` is null while the town has not written the page. */
+const pageSchema = v.object({ body: v.nullable(bodySchema), checkedAt: v.nullable(v.number()) });
+const schema = v.object({ accessibility: pageSchema, privacy: pageSchema });
 
-type PageState = v.InferOutput<typeof schema>;
+type SavedPage = v.InferOutput<typeof pageSchema>;
+type PagesState = Record<PageSlug, SavedPage>;
 
-const declarationSlice = createSlice({
-  name: 'declaration',
-  initialState: { bodies: [], checkedAt: null } as PageState,
-  reducers: { declarationArrived: (_state, { payload }: PayloadAction<PageState>) => payload },
+const unchecked: SavedPage = { body: null, checkedAt: null };
+
+const pagesSlice = createSlice({
+  name: 'pages',
+  initialState: { accessibility: unchecked, privacy: unchecked } as PagesState,
+  reducers: {
+    pageArrived(state, { payload: { slug, ...page } }: PayloadAction<SavedPage & { slug: PageSlug }>) {
+      state[slug] = page;
+    },
+  },
 });
 
-const format: StoredFormat<PageState> = { version: 1, kind: 'cache', schema };
+const format: StoredFormat<PagesState> = {
+  version: 2,
+  kind: 'cache',
+  key: 'declaration',
+  schema,
+  migrations: {
+    2: ({ bodies, checkedAt }: { bodies: Body[]; checkedAt: number | null }) => ({
+      accessibility: { body: bodies[0] ?? null, checkedAt },
+      privacy: unchecked,
+    }),
+  },
+};
 
-export const { declarationArrived } = declarationSlice.actions;
+export const { pageArrived } = pagesSlice.actions;
 
-export const pageSlices = { declaration: { ...declarationSlice, format } };
+export const pageSlices = { pages: { ...pagesSlice, format } };

@@ -1,13 +1,16 @@
-import { fetchDeclaration } from '@/lib/queries/declaration';
+import { fetchStaticPage } from '@/lib/queries/staticPages';
 import type { Body } from '@/lib/rules/richText/body';
+import type { PageSlug } from '@/lib/rules/staticPages';
 import { selectNow } from '../core/clock';
 import type { Read } from '../core/reads/load';
-import { declarationArrived } from './slice';
+import { pageArrived } from './slice';
 
-export const declarationRead: Read<Body[]> = {
-  key: 'declaration',
-  fetch: fetchDeclaration,
-  apply: (bodies) => (dispatch, getState) => {
-    dispatch(declarationArrived({ bodies, checkedAt: selectNow(getState()) }));
-  },
-};
+export const staticPageRead = (slug: PageSlug): Read<Body[]> => ({
+  key: `pages/${slug}`,
+  fetch: () => fetchStaticPage(slug),
+  apply:
+    ([body = null]) =>
+    (dispatch, getState) => {
+      dispatch(pageArrived({ slug, body, checkedAt: selectNow(getState()) }));
+    },
+});
