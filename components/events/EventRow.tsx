@@ -1,15 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { links } from '@/constants/links';
+import { commonTexts } from '@/constants/texts/common';
 import { eventTexts } from '@/constants/texts/events';
 import { useClock } from '@/hooks/useClock';
+import { useMark } from '@/hooks/useMark';
 import { pictureUrl } from '@/lib/queries/pictures';
-import type { TownEvent } from '@/lib/rules/events/event';
-import { eventTiming, isOnNow } from '@/lib/rules/events/labels';
+import type { EventSummary } from '@/lib/rules/events/event';
+import { eventTiming, isOnNow, isOver } from '@/lib/rules/events/labels';
 import { dotted, spoken } from '@/lib/rules/phrases';
+import { eventRevision } from '@/lib/rules/revisions';
 import { monthAndDay } from '@/lib/rules/timeLabels';
 import { Picture } from '../ui/Picture';
-import { Pill } from '../ui/Pill';
+import { MarkDot, Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -27,16 +30,29 @@ function DateTile({ time }: { time: number }): ReactElement {
   );
 }
 
-type Props = { event: TownEvent; hasThumbnail?: boolean };
+type Props = { event: EventSummary; hasThumbnail?: boolean };
 
 export const EventRow = memo(function EventRow({ event, hasThumbnail }: Props): ReactElement {
-  const { timing, isOn } = useClock((now) => ({ timing: eventTiming(event, now), isOn: isOnNow(event, now) }));
+  const { timing, isOn, hasEnded } = useClock((now) => ({
+    timing: eventTiming(event, now),
+    isOn: isOnNow(event, now),
+    hasEnded: isOver(event, now),
+  }));
+  const unread = useMark(eventRevision(event));
+  const mark = hasEnded ? null : unread;
   return (
     <Row
       link={links.event(event.id)}
-      label={spoken(event.title, isOn && eventTexts.onNow, timing, event.venue)}
+      label={spoken(mark && commonTexts.marks[mark], event.title, isOn && eventTexts.onNow, timing, event.venue)}
       leading={<DateTile time={event.startsAt} />}
-      pills={isOn && <Pill text={eventTexts.onNow} fill="good" />}
+      pills={
+        (isOn || mark) && (
+          <>
+            {isOn && <Pill text={eventTexts.onNow} fill="good" />}
+            {mark && <MarkDot mark={mark} />}
+          </>
+        )
+      }
       title={event.title}
       caption={dotted(timing, event.venue)}
       trailing={

@@ -4,17 +4,18 @@ import { useClearMark } from '@/hooks/useClearMark';
 import { useRead, type Loadable } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
 import { pictureUrl } from '@/lib/queries/pictures';
-import { newsRevision, type NewsItem } from '@/lib/rules/news/newsItem';
+import type { NewsItem } from '@/lib/rules/news/newsItem';
 import { dotted } from '@/lib/rules/phrases';
+import { newsRevision } from '@/lib/rules/revisions';
 import { fullDate } from '@/lib/rules/timeLabels';
 import { newsBodyRead, selectIsNewsBodyNeeded, selectNewsBody } from '@/store/news/sources';
 import { Headline } from '../ui/Headline';
 import { ArticlePage } from '../ui/RichText';
 
 export function NewsArticle({ item, itemState }: { item: NewsItem; itemState: Loadable }): ReactElement {
-  useClearMark(newsRevision(item));
   const body = useAppSelector((state) => selectNewsBody(state, item.id));
   const isWanted = useAppSelector((state) => selectIsNewsBodyNeeded(state, item.id));
+  useClearMark(isWanted ? null : newsRevision(item));
   const bodyRead = useRead(newsBodyRead(item.id), { isWanted, trigger: itemState.checkedAt });
   const heading = { title: item.title, caption: dotted(newsTexts.kinds[item.kind], fullDate(item.publishedAt)) };
   return (

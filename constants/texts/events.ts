@@ -16,6 +16,8 @@ export const eventTexts = {
   addToCalendar: 'Add to calendar',
   calendar: {
     added: 'The event was added to your calendar.',
+    updated: 'The entry in your calendar was brought up to date.',
+    present: 'This event is already in your calendar.',
     downloaded: 'Open the downloaded file to add the event to your calendar.',
     refused: 'The event was not added, because calendar access was refused. You can allow it in your phone’s settings.',
     noCalendar: 'The event was not added, because this phone has no calendar that can be written to.',

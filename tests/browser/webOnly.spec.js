@@ -30,6 +30,23 @@ test('the calendar file holds the event’s text as text', async ({ page }) => {
   );
 });
 
+test('a link in the town’s text follows the keyboard, and with no share sheet Share copies', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => delete Navigator.prototype.share);
+  const { id } = await addEvent({ description: 'Book at riverton.example/tickets.' });
+  await page.goto(`/events/${id}`);
+  await button(page, 'Share').click();
+  await shown(page, /^Copied/).waitFor();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^Concert\nTown hall\n/);
+
+  const [opened] = await Promise.all([context.waitForEvent('page'), page.getByRole('link').press('Enter')]);
+  await expect(opened).toHaveURL('https://riverton.example/tickets');
+  await expect(page).toHaveURL(`/events/${id}`);
+});
+
 test.describe('in another time zone', () => {
   test.use({ timezoneId: 'America/New_York' });
 

@@ -1,7 +1,16 @@
 import { DAY } from '@/constants/durations';
 import { eventTexts } from '@/constants/texts/events';
 import { capitalised, dotted } from '../phrases';
-import { dateLabel, dayLabel, daysFromToday, fullDay, fullRange, momentLabel, rangeLabel } from '../timeLabels';
+import {
+  dateLabel,
+  dayLabel,
+  daysFromToday,
+  fullDay,
+  fullMoment,
+  fullRange,
+  momentLabel,
+  rangeLabel,
+} from '../timeLabels';
 import { wholeDaysOf, type Span, type WholeDays } from './wholeDays';
 
 export const isOver = (event: Span, now: number): boolean => event.endsAt < now;
@@ -26,4 +35,16 @@ export function eventTiming(event: Span, now: number): string {
 export function fullEventTiming(event: Span): string {
   const days = wholeDaysOf(event);
   return days ? daysLabel(days, fullDay) : fullRange(event.startsAt, event.endsAt);
+}
+
+export function eventTimeFacts(event: Span): { name: string; text: string }[] {
+  const { facts } = eventTexts;
+  const days = wholeDaysOf(event);
+  if (days && days.firstDay === days.lastDay) return [{ name: facts.day, text: fullEventTiming(event) }];
+  return [
+    days
+      ? { name: facts.firstDay, text: fullDay(days.firstDay) }
+      : { name: facts.start, text: fullMoment(event.startsAt) },
+    days ? { name: facts.lastDay, text: fullDay(days.lastDay) } : { name: facts.end, text: fullMoment(event.endsAt) },
+  ];
 }

@@ -1,8 +1,11 @@
 import { Platform } from 'react-native';
-import { askFor, phone } from '../phone';
+import { askFor, onPhoneReset, phone } from '../phone';
+
+onPhoneReset(() => ({ refusesCalendarForGood: false }));
 
 export const EntityTypes = { EVENT: 'event' };
-export const requestCalendarPermissionsAsync = () => askFor('calendar');
+export const requestCalendarPermissionsAsync = async () =>
+  phone.refusesCalendarForGood ? { granted: false, canAskAgain: false } : askFor('calendar');
 export const getCalendarsAsync = async () => phone.calendars;
 
 export async function getDefaultCalendarAsync() {
@@ -14,4 +17,17 @@ export async function getDefaultCalendarAsync() {
 export async function createEventAsync(calendarId, event) {
   if (!phone.calendars.find(({ id }) => id === calendarId).allowsModifications) throw new Error('Read-only calendar');
   phone.calendarEvents.push({ calendarId, ...event });
+}
+
+export async function getEventsAsync(calendarIds, from, until) {
+  const isInRange = ({ startDate, endDate }) =>
+    Platform.OS === 'android' ? startDate >= from && endDate <= until : startDate <= until && endDate >= from;
+  return phone.calendarEvents
+    .map((event, id) => ({ ...event, id }))
+    .filter((event) => calendarIds.includes(event.calendarId) && isInRange(event))
+    .map((event) => ({ ...event, startDate: event.startDate.toISOString(), endDate: event.endDate.toISOString() }));
+}
+
+export async function updateEventAsync(id, event) {
+  Object.assign(phone.calendarEvents[id], Platform.OS === 'ios' && { alarms: [] }, event);
 }

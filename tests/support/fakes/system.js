@@ -1,4 +1,4 @@
-import { askFor, phone } from '../phone';
+import { phone } from '../phone';
 
 export { randomUUID } from 'node:crypto';
 
@@ -9,7 +9,3 @@ export const openURL = async (url) => phone.openedOutside.push(url) > 0;
 
 export const preventAutoHideAsync = async () => (phone.isSplashUp = true);
 export const hide = () => void (phone.isSplashUp = false);
-
-export const Accuracy = { High: 4 };
-export const requestForegroundPermissionsAsync = () => askFor('location');
-export const getCurrentPositionAsync = async () => ({ coords: phone.position });
