@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { notificationTexts as texts } from '@/constants/texts/notifications';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { areBannersAllowed } from '@/lib/device/notifications';
+import { backgroundPlatform } from '@/lib/device/backgroundTask';
+import { areBannersAllowed, openBannerSettings } from '@/lib/device/notifications';
 import { topics } from '@/lib/rules/topics';
 import { pushChanged } from '@/store/push/slice';
 import { selectRegistration, setTopic } from '@/store/push/subscriptions';
+import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { ErrorLine } from '../ui/Field';
@@ -27,7 +29,7 @@ export function NotificationSettings(): ReactElement {
 
   return (
     <>
-      <Callout icon="info" tone="info" text={texts.onlyWhileOpen} />
+      <Callout icon="info" tone="info" text={texts.howOften[backgroundPlatform]} />
       <Section title={texts.topicsTitle}>
         <Card divided>
           {topics.map((topic) => (
@@ -41,7 +43,10 @@ export function NotificationSettings(): ReactElement {
           ))}
         </Card>
         {isRefused ? (
-          <ErrorLine text={texts.refused} />
+          <>
+            <ErrorLine text={texts.refused} />
+            <Button look="outline" icon="settings" label={texts.openSettings} onPress={openBannerSettings} />
+          </>
         ) : (
           <IconLine icon="inbox" colour="muted" text={texts.reportsNote} />
         )}

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { announce } from '@/lib/device/announce';
 import { spoken } from '@/lib/rules/phrases';
 import { linkRequested } from '@/store/core/pendingLink';
-import { toastClosed } from '@/store/toasts/slice';
+import { selectVisibleToasts, toastClosed, type ToastMessage } from '@/store/toasts/slice';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,47 +16,61 @@ import { Touch } from './Touch';
 
 const icons = { good: 'check-circle', warning: 'alert-circle', critical: 'alert-triangle', info: 'bell' } as const;
 
-export function Toast(): ReactElement | null {
+function ToastCard({ toast }: { toast: ToastMessage }): ReactElement {
   const dispatch = useAppDispatch();
-  const toast = useAppSelector((state) => state.toasts[0]);
-  const { top } = useSafeAreaInsets();
+  const isInForeground = useAppSelector((state) => state.appState.isInForeground);
+  const { title, subtitle, text, tone, link } = toast;
+  const label = spoken(title, subtitle, text);
 
   useEffect(() => {
-    if (!toast) return;
-    announce(spoken(toast.title, toast.text));
-    const timer = setTimeout(() => dispatch(toastClosed()), (toast.tone === 'good' ? 3 : 10) * SECOND);
+    if (!isInForeground) return;
+    announce(label);
+    const seconds = toast.tone === 'good' && !toast.link ? 3 : 10;
+    const timer = setTimeout(() => dispatch(toastClosed(toast.link)), seconds * SECOND);
     return () => clearTimeout(timer);
-  }, [dispatch, toast]);
-
-  if (!toast) return null;
-  const { title, text, tone, link } = toast;
+  }, [dispatch, toast, label, isInForeground]);
 
   function follow(): void {
-    dispatch(toastClosed());
+    dispatch(toastClosed(link));
     if (link) dispatch(linkRequested(link));
   }
+
+  return (
+    <View className={`flex-row items-center rounded-card border border-line pr-1 ${washes[tone]}`}>
+      <Touch label={label} onPress={follow} className="flex-1 flex-row items-center gap-3 p-3.5">
+        <Icon name={icons[tone]} colour={tone} />
+        <View className="flex-1">
+          {!!title && (
+            <Text strong colour={tone} numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {/* News is clipped, since a tap opens all of it. */}
+          <Text colour={tone} numberOfLines={link ? 2 : undefined}>
+            {text}
+          </Text>
+        </View>
+      </Touch>
+      <Button look="bare" icon="x" label={commonTexts.dismiss} onPress={() => dispatch(toastClosed(link))} />
+    </View>
+  );
+}
+
+export function Toast(): ReactElement | null {
+  const toasts = useAppSelector(selectVisibleToasts);
+  const { top } = useSafeAreaInsets();
+  if (toasts.length === 0) return null;
 
   return (
     <View
       role="status"
       aria-live="off"
-      className="absolute w-full max-w-page self-center px-3"
+      className="absolute w-full max-w-page gap-2 self-center px-3"
       style={{ top: top + 8 }}
     >
-      <View className={`flex-row items-center rounded-card border border-line pr-1 ${washes[tone]}`}>
-        <Touch label={spoken(title, text)} onPress={follow} className="flex-1 flex-row items-center gap-3 p-3.5">
-          <Icon name={icons[tone]} colour={tone} />
-          <View className="flex-1">
-            {!!title && (
-              <Text strong colour={tone}>
-                {title}
-              </Text>
-            )}
-            <Text colour={tone}>{text}</Text>
-          </View>
-        </Touch>
-        <Button look="bare" icon="x" label={commonTexts.dismiss} onPress={() => dispatch(toastClosed())} />
-      </View>
+      {toasts.map((toast) => (
+        <ToastCard key={toast.link ?? 'feedback'} toast={toast} />
+      ))}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { notificationTexts } from '@/constants/texts/notifications';
-import type { Banner } from '@/lib/rules/push/payload';
+import type { Banner } from '@/lib/rules/push/banner';
 
 async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -18,8 +18,14 @@ export async function askToShowBanners(): Promise<boolean> {
   return (await areBannersAllowed()) || (await Notifications.requestPermissionsAsync()).granted;
 }
 
-/** False where the system has no banners, so that the app shows its own. */
-export async function showSystemBanner({ id, title, text, link, isCritical }: Banner): Promise<boolean> {
+/** Where a permission that the system no longer asks for can still be given. */
+export const openBannerSettings = (): Promise<void> => Linking.openSettings();
+
+/** False where the system shows no banners for this app, so that the app shows its own. */
+export async function showSystemBanner({ link, version, title, subtitle, text, phase }: Banner): Promise<boolean> {
+  if (!(await areBannersAllowed())) return false;
+  // Before Android 13 banners are allowed without asking, so the channels may not exist yet.
+  await createChannels();
   // Without a handler, nothing shows while the app is in front.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -30,9 +36,10 @@ export async function showSystemBanner({ id, title, text, link, isCritical }: Ba
     }),
   });
   await Notifications.scheduleNotificationAsync({
-    identifier: id,
-    content: { title, body: text, data: { link }, sound: true },
-    trigger: Platform.OS === 'android' ? { channelId: isCritical ? 'critical' : 'general' } : null,
+    // Both systems replace a notification that has the same identifier.
+    identifier: link,
+    content: { title, subtitle, body: text, data: { link, version }, sound: true },
+    trigger: Platform.OS === 'android' ? { channelId: phase === 'alarm' ? 'critical' : 'general' } : null,
   });
   return true;
 }
@@ -42,17 +49,18 @@ export function watchBannerTaps(onTap: (link: string) => void): () => void {
   const taken = new Set<string>();
 
   function take(response: Notifications.NotificationResponse | null): void {
-    const request = response?.notification.request;
-    if (!request || taken.has(request.identifier)) return;
-    taken.add(request.identifier);
+    const { link, version } = response?.notification.request.content.data ?? {};
+    if (typeof link !== 'string' || taken.has(`${link}@${version}`)) return;
+    taken.add(`${link}@${version}`);
     Notifications.clearLastNotificationResponse();
-    const link = request.content.data?.link;
-    if (typeof link === 'string') onTap(link);
+    onTap(link);
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(take);
   take(Notifications.getLastNotificationResponse());
   return () => subscription.remove();
 }
+
+export const removeSystemBanner = (link: string): Promise<void> => Notifications.dismissNotificationAsync(link);
 
 export const clearBanners = (): Promise<void> => Notifications.dismissAllNotificationsAsync();

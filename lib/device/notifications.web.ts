@@ -3,4 +3,6 @@ export const areBannersAllowed = async (): Promise<boolean> => true;
 export const askToShowBanners = async (): Promise<boolean> => true;
 export const showSystemBanner = async (): Promise<boolean> => false;
 export const watchBannerTaps = (): (() => void) => () => undefined;
+export const openBannerSettings = async (): Promise<void> => undefined;
+export const removeSystemBanner = async (): Promise<void> => undefined;
 export const clearBanners = async (): Promise<void> => undefined;

@@ -4,7 +4,7 @@ import { newId } from './ids';
 import { askToShowBanners } from './notifications';
 import { storage, storageKey } from './storage';
 
-type Handler = (payload: PushPayload) => void;
+type Handler = (payload: PushPayload) => Promise<void>;
 
 /** The app's side of push, and where a vendor would go. The server's side is `send` in the notify function. */
 type PushService = {
@@ -35,8 +35,8 @@ export const pushService: PushService & { deliver: Handler } = {
     handlers.add(handler);
     return () => handlers.delete(handler);
   },
-  deliver(payload) {
-    if (payload.topic === 'reports' || subscribed.includes(payload.topic))
-      handlers.forEach((handle) => handle(payload));
+  async deliver(payload) {
+    if (payload.topic !== 'reports' && !subscribed.includes(payload.topic)) return;
+    for (const handle of [...handlers]) await handle(payload);
   },
 };

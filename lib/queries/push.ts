@@ -1,40 +1,45 @@
 import * as v from 'valibot';
 import { payloadSchema } from '@/lib/rules/push/payload';
 import type { Topic } from '@/lib/rules/topics';
-import { instant } from '@/lib/rules/values';
 import { callFunction } from './clients/functions';
 import { queryAs } from './clients/privateClient';
 import { queryPublic } from './clients/publicClient';
-import type { Query } from './clients/reply';
 import { readableRows } from './pages';
 
-const feedSchema = v.object({
-  serverTime: instant,
-  isRegistered: v.boolean(),
+/** The feed's part of the dashboard's request, as the database reads it. */
+export type FeedRequest = { device: string; after?: number; after_personal?: number };
+
+const entriesSchema = v.object({
+  cursor: v.number(),
   entries: v.pipe(
     v.array(v.unknown()),
     v.transform((rows) => readableRows(payloadSchema, rows)),
   ),
-  more: v.boolean(),
-  topicsCursor: v.number(),
-  personalCursor: v.nullable(v.number()),
+});
+
+const feedSchema = v.object({
+  ...entriesSchema.entries,
+  isRegistered: v.boolean(),
+  hasPersonal: v.boolean(),
   isOverdue: v.boolean(),
 });
 
 export type Feed = v.InferOutput<typeof feedSchema>;
 
-export function fetchFeed(
-  deviceId: string,
-  userId: string | null,
-  after: { topics?: number; personal?: number },
-): Promise<Feed> {
-  const query: Query = (client) =>
-    client.rpc('read_push_feed', { device_id: deviceId, after_topics: after.topics, after_personal: after.personal });
-  // Alerts must get through even while the session cannot be renewed.
-  return userId
-    ? queryAs(userId)(feedSchema, query).catch(() => queryPublic(feedSchema, query))
-    : queryPublic(feedSchema, query);
-}
+/** The feed's part of the dashboard's reply. Null when there is nothing new. */
+export const parseFeed = (part: unknown): Feed | null => v.parse(v.nullable(feedSchema), part ?? null);
+
+export const fetchFeed = (feed: FeedRequest | null): Promise<unknown> =>
+  queryPublic(v.unknown(), (client) => client.rpc('read_feed', { feed }));
+
+/** Null unless the device is registered to this user. */
+export const fetchPersonalFeed = (
+  userId: string,
+  { device, after_personal }: FeedRequest,
+): Promise<v.InferOutput<typeof entriesSchema> | null> =>
+  queryAs(userId)(v.nullable(entriesSchema), (client) =>
+    client.rpc('read_personal_feed', { device_id: device, after_position: after_personal }),
+  );
 
 export const registerDevice = (id: string, userId: string | null, topics: Topic[]): Promise<void> =>
   callFunction('register-device', userId, { id, topics });

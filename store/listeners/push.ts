@@ -1,62 +1,54 @@
-import { SECOND } from '@/constants/durations';
-import { logError } from '@/lib/device/log';
 import { watchBannerTaps } from '@/lib/device/notifications';
 import { pushService } from '@/lib/device/pushService';
-import { sendDueNotifications } from '@/lib/queries/push';
-import { jittered } from '@/lib/rules/freshness';
+import { fetchFeed } from '@/lib/queries/push';
 import { linkRequested } from '../core/pendingLink';
-import { isRestored } from '../core/persistence';
-import { readFeed } from '../push/readFeed';
-import { receivePush } from '../push/receive';
-import { selectRegistration, selectWantsPush, syncRegistration } from '../push/subscriptions';
-import type { AppStore, RootState, Unsubscribe } from '../types';
+import { reload } from '../core/reads/load';
 import { unsubscribeAll, watch } from '../core/watch';
+import { dashboardRead } from '../dashboard/read';
+import { followUpFeed, selectFeedRequest, takeFeed } from '../push/feed';
+import { receivePush } from '../push/receive';
+import { selectWantsBackgroundChecks, syncBackgroundSchedule } from '../push/schedule';
+import { selectIsPushRestored, selectRegistration, syncRegistration } from '../push/subscriptions';
+import type { AppStore, Thunk, Unsubscribe } from '../types';
 
-const READ_EVERY = 20 * SECOND;
+export const checkNow = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
+  const request = selectFeedRequest(getState());
+  const feed = request && (await fetchFeed(request).catch(() => false));
+  if (feed === false || (feed && !(await dispatch(reload(dashboardRead))))) return false;
+  await dispatch(takeFeed(request, feed));
+  return true;
+};
 
-const selectIsListening = (state: RootState): boolean =>
-  state.appState.isInForeground &&
-  isRestored(state.account) &&
-  isRestored(state.push) &&
-  selectRegistration(state) !== null;
-
-/** With no vendor to wake it, an open app reads the server's feed for itself. */
+/** The feed comes with the dashboard's checks. This receives what it brings, and keeps the device registered. */
 export function startPushListener(store: AppStore): Unsubscribe {
   const { dispatch, getState } = store;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let rounds = Promise.resolve();
-  let isStopped = false;
-  let hasMissedSome = true;
+  let isFollowingUp = false;
 
-  async function round(): Promise<void> {
-    clearTimeout(timer);
-    const isReopening = hasMissedSome;
-    hasMissedSome = true;
-    if (isStopped || !selectIsListening(getState())) return;
-    timer = setTimeout(poll, jittered(READ_EVERY, Math.random()));
-    // A registration that fails is tried again next round; the old one still receives meanwhile.
-    await Promise.allSettled([dispatch(syncRegistration())]);
-    if (!selectWantsPush(getState())) return;
-    const isOverdue = await dispatch(readFeed(isReopening));
-    // What nobody sent on time may have waited long.
-    if (isOverdue && (await sendDueNotifications())) await dispatch(readFeed(true));
-    hasMissedSome = false;
+  // A follow-up may check again, and that check must not start another.
+  async function followUp(): Promise<void> {
+    if (isFollowingUp) return;
+    isFollowingUp = true;
+    await dispatch(followUpFeed(checkNow()));
+    isFollowingUp = false;
   }
 
-  // One round at a time, so no entry is read twice. A failed one is made up for by the next.
-  function poll(): void {
-    rounds = rounds.then(round).catch((error) => logError('read the push feed', error));
-  }
-
+  const poll = (): unknown => getState().appState.isInForeground && dispatch(checkNow());
+  const timer = setInterval(poll, 20_000);
   poll();
+
+  void dispatch(syncRegistration());
+  void dispatch(syncBackgroundSchedule());
   return unsubscribeAll(
-    pushService.onReceive((payload) => void dispatch(receivePush(payload))),
+    () => clearInterval(timer),
+    watch(store, (state) => state.appState.refetchCount, poll),
+    pushService.onReceive((payload) => dispatch(receivePush(payload))),
     watchBannerTaps((link) => dispatch(linkRequested(link))),
-    watch(store, (state) => selectIsListening(state) && selectRegistration(state), poll),
-    watch(store, (state) => state.connection.isReportedOffline, poll),
-    () => {
-      isStopped = true;
-      clearTimeout(timer);
-    },
+    watch(store, (state) => state.push.lastCheck, followUp),
+    watch(
+      store,
+      (state) => selectIsPushRestored(state) && selectRegistration(state),
+      () => dispatch(syncRegistration()),
+    ),
+    watch(store, selectWantsBackgroundChecks, () => dispatch(syncBackgroundSchedule())),
   );
 }

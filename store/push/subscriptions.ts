@@ -1,44 +1,65 @@
+import { DAY } from '@/constants/durations';
 import { pushService } from '@/lib/device/pushService';
 import { registerDevice } from '@/lib/queries/push';
 import { topics, type Topic } from '@/lib/rules/topics';
 import { selectUserId } from '../account/slice';
 import { isRestored } from '../core/persistence';
 import type { RootState, Thunk } from '../types';
+import { inTurn } from './inTurn';
 import { pushChanged } from './slice';
 
-export const selectWantsPush = (state: RootState): boolean =>
-  state.push.topics.length > 0 || (state.push.wantsReportUpdates && selectUserId(state) !== null);
+// The server forgets a device after 90 days without this.
+const RENEW_AFTER = 7 * DAY;
 
-/** What the server should hold for this device. Null for one that has never wanted anything. */
+export const selectIsPushRestored = (state: RootState): boolean => isRestored(state.push) && isRestored(state.account);
+
+/** What the server should hold for this device. Signing in is enough, since her reports may come from another phone. */
 export const selectRegistration = (state: RootState): string | null =>
-  selectWantsPush(state) || state.push.registeredAs !== null
-    ? [selectUserId(state), ...state.push.topics].join()
-    : null;
+  [selectUserId(state), ...state.push.topics].join() || null;
 
-export const syncRegistration = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  const state = getState();
-  const registeredAs = selectRegistration(state);
-  pushService.subscribe(state.push.topics);
-  if (registeredAs === state.push.registeredAs) return;
-  await registerDevice(await pushService.getDeviceToken(), selectUserId(state), state.push.topics);
-  dispatch(pushChanged({ registeredAs }));
-};
+/** One that fails is tried again after the next check, and the old registration still receives meanwhile. */
+export const syncRegistration = (): Thunk<Promise<boolean>> =>
+  inTurn('register the device', async (dispatch, getState) => {
+    const state = getState();
+    if (!selectIsPushRestored(state)) return;
+    pushService.subscribe(state.push.topics);
+    const registeredAs = selectRegistration(state);
+    const isDue = registeredAs !== null && Math.abs(Date.now() - state.push.registeredAt) > RENEW_AFTER;
+    if (registeredAs === state.push.registeredAs && !isDue) return;
+
+    const deviceId = await pushService.getDeviceToken();
+    const userId = selectUserId(state);
+    await registerDevice(deviceId, userId, state.push.topics);
+    dispatch(
+      pushChanged({
+        registeredAs,
+        registeredAt: Date.now(),
+        deviceId,
+        // Entries may have come while this user was signed out.
+        ...(userId && { personalWaitingAt: -1 }),
+        ...(registeredAs === null && { topicsCursor: undefined }),
+      }),
+    );
+  });
 
 /** Resolves to false when the permission is refused, which leaves the topic off. */
 export const setTopic =
   (topic: Topic, isOn: boolean): Thunk<Promise<boolean>> =>
   async (dispatch, getState) => {
-    if (isOn && !(await pushService.requestPermission())) return false;
+    const isRefused = isOn && !(await pushService.requestPermission());
+    if (topic === 'alerts') dispatch(pushChanged({ isInvitationDismissed: true }));
+    if (isRefused) return false;
     const before = getState().push.topics;
     dispatch(pushChanged({ topics: topics.filter((other) => (other === topic ? isOn : before.includes(other))) }));
     return true;
   };
 
+/** Asks for the permission, once on each phone. */
 export const followOwnReports =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { until }) => {
     await until((state) => isRestored(state.push));
-    if (getState().push.wantsReportUpdates) return;
-    dispatch(pushChanged({ wantsReportUpdates: true }));
+    if (getState().push.hasAskedForReports) return;
+    dispatch(pushChanged({ hasAskedForReports: true }));
     await pushService.requestPermission();
   };

@@ -1,24 +1,39 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { privateDataWiped } from '../account/slice';
 
+const URGENT_AT_ONCE = 3;
+
+/** One with a link is news. Any other is feedback on the last tap. */
 export type ToastMessage = {
   text: string;
   tone: 'good' | 'warning' | 'critical' | 'info';
   title?: string;
+  /** Spoken, but not shown. */
+  subtitle?: string;
   link?: string;
+  isUrgent?: boolean;
 };
+
+const without = (toasts: ToastMessage[], link?: string): ToastMessage[] =>
+  toasts.filter((toast) => toast.link !== link);
 
 export const toastsSlice = createSlice({
   name: 'toasts',
   initialState: [] as ToastMessage[],
   reducers: {
-    /** One with a link is news, and waits its turn. Any other answers the last tap, and replaces the answer before it. */
-    toastShown: (toasts, { payload }: PayloadAction<ToastMessage>) =>
-      payload.link ? [...toasts, payload] : [payload, ...toasts.filter(({ link }) => link)],
-    toastClosed: (toasts) => toasts.slice(1),
+    /** Replaces the one with the same link, so there is one for each item and one for feedback. */
+    toastShown: (toasts, { payload }: PayloadAction<ToastMessage>) => [...without(toasts, payload.link), payload],
+    toastClosed: (toasts, { payload: link }: PayloadAction<string | undefined>) => without(toasts, link),
   },
   // A waiting banner may quote a reply to the last user's report.
-  extraReducers: (builder) => builder.addCase(privateDataWiped, () => []),
+  extraReducers: (builder) => builder.addCase(privateDataWiped, (toasts) => toasts.filter(({ isUrgent }) => isUrgent)),
+});
+
+/** The newest urgent ones and the feedback show at once. Other news waits, and takes turns. */
+export const selectVisibleToasts = createSelector([(state: { toasts: ToastMessage[] }) => state.toasts], (toasts) => {
+  const urgent = toasts.filter(({ isUrgent }) => isUrgent).slice(-URGENT_AT_ONCE);
+  const first = [...urgent.reverse(), ...toasts.filter(({ link }) => !link)];
+  return first.length > 0 ? first : toasts.slice(0, 1);
 });
 
 export const { toastShown, toastClosed } = toastsSlice.actions;

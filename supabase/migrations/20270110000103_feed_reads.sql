@@ -65,3 +65,8 @@ $$;
 revoke all on function private.topic_entries, private.feed_cursor, private.read_feed, public.read_personal_feed from public;
 grant execute on function private.read_feed to anon, authenticated, service_role;
 grant execute on function public.read_personal_feed to authenticated;
+
+drop function public.read_push_feed;
+
+create function public.read_feed(feed jsonb) returns jsonb language sql stable return private.read_feed(feed);
+grant execute on function public.read_feed to anon, authenticated;

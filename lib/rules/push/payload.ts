@@ -1,33 +1,44 @@
 import * as v from 'valibot';
-import { alertTexts } from '@/constants/texts/alerts';
-import { links } from '@/constants/links';
-import { notificationTexts } from '@/constants/texts/notifications';
-import { reportTexts } from '@/constants/texts/reports';
-import { dotted } from '../phrases';
+import { severities, type AlertSummary } from '../alerts/alert';
 import { topics } from '../topics';
 import { instant } from '../values';
 
-export const payloadSchema = v.object({
-  id: v.string(),
-  topic: v.picklist([...topics, 'reports']),
-  itemId: v.pipe(v.string(), v.uuid()),
-  title: v.string(),
-  detail: v.nullish(v.string()),
-  status: v.optional(v.string(), ''),
-  isCritical: v.optional(v.boolean(), false),
-  at: instant,
-});
+export const payloadSchema = v.pipe(
+  v.object({
+    topic: v.picklist([...topics, 'reports']),
+    itemId: v.pipe(v.string(), v.uuid()),
+    title: v.string(),
+    detail: v.nullish(v.string()),
+    status: v.optional(v.string(), ''),
+    /** Also true of a critical alert's all-clear, and of its lowering. */
+    isCritical: v.optional(v.boolean(), false),
+    at: instant,
+    /** When the item changed, where that differs from when the notification was made. */
+    version: v.optional(instant),
+    severity: v.optional(v.picklist(severities)),
+    note: v.nullish(v.string()),
+    startsAt: v.optional(instant),
+    expectedEndAt: v.nullish(instant),
+    /** The alert's columns that this update changed. */
+    changed: v.optional(v.array(v.string()), []),
+  }),
+  v.transform(({ at, version = at, ...payload }) => ({ ...payload, version })),
+);
 
 export type PushPayload = v.InferOutput<typeof payloadSchema>;
 
-export type Banner = { id: string; title: string; text: string; link: string; isCritical: boolean };
-
-const statuses: Partial<Record<string, string>> = { ...alertTexts.statuses, ...reportTexts.statuses };
-
-export const bannerOf = ({ id, topic, itemId, title, detail, status, isCritical }: PushPayload): Banner => ({
-  id,
-  title,
-  text: dotted(notificationTexts.kinds[isCritical ? 'critical' : topic], statuses[status], detail),
-  link: `${links[topic]}/${itemId}`,
-  isCritical,
+/** For a critical alert that the dashboard brought before the feed did, or without it. */
+export const payloadOfAlert = (alert: AlertSummary): PushPayload => ({
+  topic: 'alerts',
+  itemId: alert.id,
+  title: alert.title,
+  detail: alert.area,
+  status: alert.status,
+  isCritical: alert.severity === 'critical',
+  version: alert.updatedAt,
+  severity: alert.severity,
+  note: alert.latestNote?.at === alert.updatedAt ? alert.latestNote.text : null,
+  startsAt: alert.startsAt,
+  expectedEndAt: alert.expectedEndAt,
+  changed: [],
 });

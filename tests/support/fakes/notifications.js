@@ -1,4 +1,7 @@
-import { askFor, listen, phone } from '../phone';
+import { askFor, listen, onPhoneReset, phone } from '../phone';
+
+// `phone.banners` is the tray.
+onPhoneReset(() => ({ bannersEverShown: [] }));
 
 let handler;
 
@@ -12,7 +15,14 @@ export const getPermissionsAsync = async () => ({
 
 export async function scheduleNotificationAsync(request) {
   const isWanted = (await handler?.handleNotification({ request }))?.shouldShowBanner;
-  if (isWanted && (await getPermissionsAsync()).granted) phone.banners.push(request);
+  if (!isWanted || !(await getPermissionsAsync()).granted) return;
+  await dismissNotificationAsync(request.identifier);
+  phone.banners.push(request);
+  phone.bannersEverShown.push(request);
+}
+
+export async function dismissNotificationAsync(identifier) {
+  phone.banners = phone.banners.filter((banner) => banner.identifier !== identifier);
 }
 
 export const dismissAllNotificationsAsync = async () => void phone.banners.splice(0);

@@ -8,14 +8,16 @@ export const functions = {
   ...sqlFunction('claim_push_records', NOBODY, () => addAlert().then(() => ({}))),
   ...sqlFunction('finish_push_record', NOBODY, () => ({ record_id: randomUUID() })),
   ...sqlFunction('append_to_push_feed', NOBODY, () => ({ message: { id: randomUUID() }, to_topic: 'alerts' })),
-  'function read_push_feed': {
-    call: rpc('read_push_feed', ANYONE, () => ({ device_id: randomUUID() })),
+  ...sqlFunction('register_device', NOBODY, () => ({ device_id: randomUUID(), chosen_topics: [] })),
+  ...sqlFunction('read_feed', ANYONE, () => ({ feed: { device: randomUUID() } })),
+  'function read_personal_feed': {
+    call: rpc('read_personal_feed', SIGNED_IN, () => ({ device_id: randomUUID() })),
     'the owner’s personal entries': [
       OWNER,
       async (client, scene) => {
         const device = await scene.device();
         await call(service, 'append_to_push_feed', { message: { id: randomUUID() }, to_user: scene.owner.id });
-        return { data: (await call(client, 'read_push_feed', { device_id: device.id })).entries };
+        return { data: (await client.rpc('read_personal_feed', { device_id: device.id })).data?.entries ?? [] };
       },
     ],
   },

@@ -1,0 +1,30 @@
+import { pushService } from '@/lib/device/pushService';
+import { checkNow } from './listeners/push';
+import { sendDueReports } from './outbox/send';
+import { followUpFeed } from './push/feed';
+import { receivePush } from './push/receive';
+import { syncBackgroundSchedule } from './push/schedule';
+import { syncRegistration } from './push/subscriptions';
+import type { AppStore } from './types';
+
+/**
+ * One round of what the open app's listeners do, for when the system wakes a closed app. They may be running too, on
+ * this same store. Resolves to whether the server was reached.
+ */
+export async function checkInBackground({ dispatch, allRestored, saveNow }: AppStore): Promise<boolean> {
+  await allRestored();
+  const stopReceiving = pushService.onReceive((payload) => dispatch(receivePush(payload)));
+  try {
+    // Not awaited: alerts must not wait for a session to be renewed.
+    void dispatch(syncRegistration());
+    // Without the server a report would only use up its attempts.
+    if (!(await dispatch(checkNow()))) return false;
+    await saveNow();
+    await Promise.all([dispatch(followUpFeed(checkNow())), dispatch(sendDueReports())]);
+    await dispatch(syncBackgroundSchedule());
+    return true;
+  } finally {
+    stopReceiving();
+    await saveNow();
+  }
+}

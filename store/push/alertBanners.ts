@@ -1,0 +1,45 @@
+import { removeSystemBanner } from '@/lib/device/notifications';
+import type { AlertSummary } from '@/lib/rules/alerts/alert';
+import { isUrgent } from '@/lib/rules/alerts/ranking';
+import { markOf } from '@/lib/rules/marks';
+import { linkOf } from '@/lib/rules/push/banner';
+import { phaseOf } from '@/lib/rules/push/delivery';
+import { payloadOfAlert } from '@/lib/rules/push/payload';
+import { alertRevision } from '@/lib/rules/revisions';
+import { selectNow } from '../core/clock';
+import { toastClosed } from '../toasts/slice';
+import type { Thunk } from '../types';
+import { showBanner } from './receive';
+import { pushChanged, residentTold } from './slice';
+
+const raiseAlarm =
+  (alert: AlertSummary, link: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const { push, seen } = getState();
+    const mayUseTray = push.topics.includes('alerts');
+    const isKnown = push.areAlertsInView || markOf(alertRevision(alert), seen) === null;
+    if (push.hasCheckedAlerts && (mayUseTray || !isKnown))
+      await dispatch(showBanner(payloadOfAlert(alert), { mayUseTray }));
+    else dispatch(residentTold({ [link]: { version: alert.updatedAt, phase: 'alarm' } }));
+  };
+
+/**
+ * Holds the banners to the alerts that the phone now has, whatever the feed brought: a critical alert that she has
+ * not been told of gets one, and one that is no longer true is taken away.
+ */
+export const matchBannersToAlerts = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  for (const alert of Object.values(getState().alerts.items)) {
+    const link = linkOf({ topic: 'alerts', itemId: alert.id });
+    const told = getState().push.told[link];
+    const phase = phaseOf(alert);
+    if (told && (told.phase === phase || told.version >= alert.updatedAt)) continue;
+    if (isUrgent(alert, selectNow(getState()))) await dispatch(raiseAlarm(alert, link));
+    else if (told && phase !== 'alarm') {
+      dispatch(toastClosed(link));
+      await removeSystemBanner(link);
+      // The version stays, since the feed may still bring the word on this change.
+      dispatch(residentTold({ [link]: { ...told, phase } }));
+    }
+  }
+  dispatch(pushChanged({ hasCheckedAlerts: true }));
+};
