@@ -1,6 +1,7 @@
 import { render } from '@testing-library/react-native/pure';
 import { AppState } from 'react-native';
 import { launch } from '@/app/launch';
+import { runScheduledTasks } from './fakes/backgroundTasks';
 import { network } from './network';
 import { emit, phone } from './phone';
 
@@ -51,6 +52,27 @@ export async function reopenApp({ link, meanwhile } = {}) {
   await closeApp();
   await meanwhile?.();
   await openApp(link);
+}
+
+/** As when the system wakes the app for its background task. Resolves to the results of the tasks that ran. */
+export async function runBackgroundTask() {
+  let results;
+  const finished = runScheduledTasks().then((given) => (results = given));
+  for (let waited = 0; !results && waited < 120_000; waited += 500) await pass(500);
+  return results && finished;
+}
+
+/** The same from a cold start: the bundle loads, nothing is mounted, and the process ends with the task. */
+export async function wakeClosedApp(loadBundle = launch) {
+  await closeApp();
+  phone.definedTasks.clear();
+  AppState.currentState = 'background';
+  loadBundle();
+  running = { unmount() {} };
+  const results = await runBackgroundTask();
+  await closeApp();
+  AppState.currentState = 'active';
+  return results;
 }
 
 export function setAppState(state) {
