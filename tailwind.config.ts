@@ -7,6 +7,22 @@ const variables = (palette: Palette): Record<string, string> =>
 
 const spacingSteps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 8, 10, 11, 12, 14, 16, 20, 24, 32, 48];
 
+const glyphBox = (side: number, glyph: number): Record<string, string> => ({
+  width: `${side}px`,
+  height: `${side}px`,
+  lineHeight: `${side}px`,
+  fontSize: `${glyph}px`,
+  textAlign: 'center',
+  flexShrink: '0',
+  userSelect: 'none',
+});
+
+const tile = (side: number, glyph: number, radius: number): Record<string, string> => ({
+  ...glyphBox(side, glyph),
+  borderRadius: `${radius}px`,
+  overflow: 'hidden',
+});
+
 export default {
   content: ['./{app,components}/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type file is empty
@@ -40,6 +56,18 @@ export default {
     extend: { maxWidth: { page: '640px' } },
   },
   plugins: [
+    // One class each, since NativeWind's work on a phone grows with the classes of every view.
+    plugin(({ addUtilities }) =>
+      addUtilities({
+        '.icon-small': glyphBox(14, 14),
+        '.icon-medium': glyphBox(18, 18),
+        '.icon-large': glyphBox(22, 22),
+        '.tile-small': tile(28, 14, 8),
+        '.tile-row': tile(38, 18, 10),
+        '.tile-round': tile(44, 18, 22),
+        '.tile-hero': tile(56, 22, 28),
+      }),
+    ),
     plugin(({ addBase }) =>
       addBase({
         ':root': variables(palettes.light),

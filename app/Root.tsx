@@ -6,7 +6,6 @@ import { Provider } from 'react-redux';
 import { Notice } from '@/components/ui/Notice';
 import { Toast } from '@/components/ui/Toast';
 import { settingsTexts } from '@/constants/texts/settings';
-import { startListeners } from '@/store/startListeners';
 import type { AppStore } from '@/store/types';
 import { Navigation } from './navigation/Navigation';
 
@@ -17,7 +16,6 @@ const UNMEASURED = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 
 export function Root({ store, ready }: { store: AppStore; ready: Promise<unknown> }): ReactElement {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => void ready.then(() => setIsReady(true)), [ready]);
-  useEffect(() => (isReady ? startListeners(store) : undefined), [store, isReady]);
 
   return (
     <Provider store={store}>

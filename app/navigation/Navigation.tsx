@@ -16,6 +16,7 @@ import { hideSplash } from '@/lib/device/splash';
 import { linkTaken } from '@/store/core/pendingLink';
 import { watch } from '@/store/core/watch';
 import { selectAreCachesRestored } from '@/store/slices';
+import { startListeners } from '@/store/startListeners';
 import type { RootState } from '@/store/types';
 import { actionToOpen, linking, linkOf, routeOf } from './linking';
 import { isTab, routes, stackName, tabs, type RouteName, type StackParamList, type Tab } from './routes';
@@ -67,6 +68,13 @@ const TabStack = ({ tab }: { tab: Tab }): ReactElement => (
   </Stack.Navigator>
 );
 
+// Mounts with the first screen, which then does not wait for the Supabase client to load.
+function Listeners(): null {
+  const store = useAppStore();
+  useEffect(() => startListeners(store), [store]);
+  return null;
+}
+
 export function Navigation(): ReactElement {
   const store = useAppStore();
   const navigation = useNavigationContainerRef<ParamListBase>();
@@ -115,6 +123,7 @@ export function Navigation(): ReactElement {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
+      <Listeners />
     </NavigationContainer>
   );
 }

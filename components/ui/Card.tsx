@@ -1,4 +1,4 @@
-import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 /** With `divided`, each child is a row under a hairline. */
@@ -13,9 +13,10 @@ export function Card({
         ? Children.toArray(children)
             .filter(isValidElement)
             .map((row, index) => (
-              <View key={row.key} className={index > 0 ? 'border-t border-line' : 'border-line'}>
+              <Fragment key={row.key}>
+                {index > 0 && <View className="border-t border-line" />}
                 {row}
-              </View>
+              </Fragment>
             ))
         : children}
     </View>

@@ -6,24 +6,17 @@ import { textColours, type TextColour } from './tones';
 
 export type IconName = keyof typeof glyphs;
 
-const sizes = {
-  small: 'h-[14px] w-[14px] text-[14px] leading-[14px]',
-  medium: 'h-[18px] w-[18px] text-[18px] leading-[18px]',
-  large: 'h-[22px] w-[22px] text-[22px] leading-[22px]',
-};
+const sizes = { small: 'icon-small', medium: 'icon-medium', large: 'icon-large' };
 
 type Props = { name: IconName; size?: keyof typeof sizes; colour?: TextColour };
 
 /** Hidden from screen readers: the label of its card or button says what it means. */
-export function Icon({ name, size = 'medium', colour = 'ink' }: Props): ReactElement {
-  return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      className={`shrink-0 select-none ${sizes[size]} ${textColours[colour]}`}
-      style={fonts.icons}
-    >
-      {String.fromCodePoint(glyphs[name])}
-    </Text>
-  );
-}
+export const Glyph = ({ name, className }: { name: IconName; className: string }): ReactElement => (
+  <Text aria-hidden allowFontScaling={false} className={className} style={fonts.icons}>
+    {String.fromCodePoint(glyphs[name])}
+  </Text>
+);
+
+export const Icon = ({ name, size = 'medium', colour = 'ink' }: Props): ReactElement => (
+  <Glyph name={name} className={`${sizes[size]} ${textColours[colour]}`} />
+);
