@@ -3,7 +3,7 @@ process.env.TZ = 'Europe/Prague';
 
 // These resolve to ES modules under the "react-native" export condition.
 const esModules =
-  'nativewind|immer|react-redux|@reduxjs|marked|camelize-ts|snakify-ts|react-error-boundary|fast-check|pure-rand|markdown-it|linkify-it|mdurl|uc.micro|entities|punycode.js';
+  'nativewind|immer|react-redux|@reduxjs|camelize-ts|snakify-ts|react-error-boundary|fast-check|pure-rand|markdown-it|linkify-it|mdurl|uc.micro|entities|punycode.js';
 
 const fakes = Object.fromEntries(
   Object.entries({

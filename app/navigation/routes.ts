@@ -19,6 +19,7 @@ export const routes = {
   survey: { path: links.survey(':id'), under: 'surveys' },
   accessibility: { path: links.accessibility, under: 'more' },
   myStreets: { path: links.myStreets, under: 'more' },
+  privacy: { path: links.privacy, under: 'more' },
   notifications: { path: links.notifications, under: 'more' },
   signIn: { path: links.signIn, under: 'more' },
   newReport: { path: links.newReport, under: 'more' },

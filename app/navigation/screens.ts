@@ -9,6 +9,7 @@ import { NewReportScreen } from '../resident/NewReportScreen';
 import { NewsItemScreen } from '../resident/NewsItemScreen';
 import { NotFoundScreen } from '../resident/NotFoundScreen';
 import { NotificationsScreen } from '../resident/NotificationsScreen';
+import { PrivacyScreen } from '../resident/PrivacyScreen';
 import { ReportScreen } from '../resident/ReportScreen';
 import { ReportsScreen } from '../resident/ReportsScreen';
 import { SurveyScreen } from '../resident/SurveyScreen';
@@ -41,6 +42,7 @@ export const screens: { [Name in RouteName]: () => ComponentType<ScreenProps<Nam
   survey: () => SurveyScreen,
   accessibility: () => AccessibilityScreen,
   myStreets: () => MyStreetsScreen,
+  privacy: () => PrivacyScreen,
   notifications: () => NotificationsScreen,
   signIn: () => SignInScreen,
   newReport: () => NewReportScreen,

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren, Fragment, type ReactElement } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 /** With `divided`, each child is a row under a hairline. */
