@@ -1,52 +1,82 @@
-import isEqual from 'fast-deep-equal';
 import { useMemo, useState } from 'react';
+import type { DefaultValues } from 'react-hook-form';
 import * as v from 'valibot';
+import { links } from '@/constants/links';
+import { newId } from '@/lib/device/ids';
 import { asFailure } from '@/lib/rules/failure';
-import { changedFields, type Draft } from '@/lib/rules/staff/drafts';
+import { draftOf, draftSchemas, type Draft } from '@/lib/rules/staff/drafts';
 import { kinds } from '@/lib/rules/staff/kinds';
-import type { ContentStatus, Subject } from '@/lib/rules/staff/staffItem';
+import { editableSchema, type Editable, type Subject } from '@/lib/rules/staff/staffItem';
 import { selectNow } from '@/store/core/clock';
-import { saveContent } from '@/store/staff/editor';
+import { selectDraft } from '@/store/drafts/actions';
+import { deleteDraft, saveContent } from '@/store/staff/editor';
 import { useCheckedForm, type CheckedForm } from './useCheckedForm';
+import { useRestoredData } from './useDraft';
+import { useMerge, withBase, type Merge } from './useMerge';
 import { useAppSelector, useAppStore } from './useStore';
 
 type ContentForm = {
   form: CheckedForm<Draft>;
-  /** The item as it will be once this draft is saved. */
-  outcomeOf: (draft: Draft) => Draft;
-  save: (draft: Draft, status?: ContentStatus) => Promise<void>;
+  merge: Merge;
+  /** The latest version that the server gave. There is none of a new or a deleted item. */
+  saved: Editable | undefined;
+  /** Resolves to whether this change of an alert notified residents. */
+  save: (draft: Draft) => Promise<boolean>;
+  remove: (seen: Editable) => Promise<void>;
 };
 
-export function useContentForm(userId: string, subject: Subject, id: string): ContentForm {
+// Stored with the draft, so that a save after a restart is still a retry and not a second copy.
+const draftDataSchema = v.object({ id: v.string(), changeId: v.string(), saved: v.optional(editableSchema) });
+
+const draftKeyOf = (subject: Subject, id?: string): string =>
+  id ? links.staffEditor(subject, id) : links.staffCreator(subject);
+
+export const useHasContentDraft = (subject: Subject, id: string): boolean =>
+  useAppSelector((state) => !!selectDraft(state, draftKeyOf(subject, id)));
+
+/** Without `givenId`, the form makes a new item. */
+export function useContentForm(userId: string, subject: Subject, givenId?: string): ContentForm {
   const { dispatch, getState } = useAppStore();
-  const { schema, blank } = kinds[subject];
-  const saved = useAppSelector((state) => state.editables.items[id]);
-  const latest = useMemo(
-    () => saved && { draft: v.safeParse(schema, saved).output as Draft, version: saved.updatedAt },
-    [saved, schema],
-  );
+  const draftKey = draftKeyOf(subject, givenId);
+  const restored = useRestoredData(draftKey, draftDataSchema);
+  const [id] = useState(() => givenId ?? restored?.id ?? newId());
+  const [changeId, setChangeId] = useState(() => restored?.changeId ?? newId());
+  const saved = useAppSelector(({ editables }) => (id in editables.checkedAt ? editables.items[id] : restored?.saved));
+  const savedDraft = useMemo(() => saved && draftOf(subject, saved), [saved, subject]);
 
-  // `base` is what the editor's changes are changes to. It follows the server only while that costs no typing.
-  const [base, setBase] = useState(latest);
-  const [blankDraft] = useState(() => blank(selectNow(getState())));
-  const [toldOfVersion, setToldOfVersion] = useState(0);
-  const form = useCheckedForm(schema, { values: base?.draft ?? blankDraft });
-  if (latest && latest !== base && (!form.isDirty || isEqual(latest.draft, base?.draft))) setBase(latest);
+  const schema: v.GenericSchema<unknown, Draft> = draftSchemas[subject];
+  const [defaultValues] = useState(() => withBase(savedDraft ?? kinds[subject].blank(selectNow(getState()))));
+  const form = useCheckedForm(schema, {
+    defaultValues: defaultValues as DefaultValues<Draft>,
+    draftKey,
+    draftData: { id, changeId, saved },
+  });
+  const merge = useMerge(form, schema, savedDraft);
 
-  async function save(draft: Draft, status?: ContentStatus): Promise<void> {
-    // An item that was deleted meanwhile is made anew, whole.
-    const fields = {
-      ...changedFields(latest && subject !== 'pages' ? base?.draft : undefined, draft),
-      ...(status && { status }),
-    };
-    const seenVersion = (latest && Math.max(base?.version ?? 0, toldOfVersion)) || undefined;
+  const entryIn = (item: Editable | undefined): NonNullable<Editable['timeline']>[number] | undefined =>
+    item?.timeline?.find((entry) => entry.id === changeId);
+
+  // An earlier try arrived, and more was typed since. That rest is a change of its own.
+  function startNextChange(draft: Draft): void {
+    if ('note' in draft && draft.note === entryIn(getState().editables.items[id])?.note) form.setValue('note', '');
+    setChangeId(newId());
+  }
+
+  async function save(draft: Draft): Promise<boolean> {
     try {
-      await dispatch(saveContent(userId, { subject, id, fields, seenVersion }));
+      const result = await dispatch(saveContent(userId, { subject, id, draft, seen: saved, changeId }));
+      form.reset(withBase(draftOf(subject, result ?? draft)));
+      return !!entryIn(result)?.notified;
     } catch (error) {
-      if (asFailure(error).reason === 'conflict') setToldOfVersion(getState().editables.items[id]?.updatedAt ?? 0);
+      if (asFailure(error).reason === 'already_saved') startNextChange(draft);
       throw error;
     }
   }
 
-  return { form, save, outcomeOf: (draft) => ({ ...draft, ...latest?.draft, ...changedFields(base?.draft, draft) }) };
+  async function remove(seen: Editable): Promise<void> {
+    await dispatch(deleteDraft(userId, subject, seen));
+    form.discardDraft();
+  }
+
+  return { form, merge, saved, save, remove };
 }

@@ -4,6 +4,7 @@ import { PublishedSurvey } from '@/components/staff/PublishedSurvey';
 import { LoadState } from '@/components/ui/LoadState';
 import { staffTexts } from '@/constants/texts/staff';
 import { surveyTexts } from '@/constants/texts/surveys';
+import { useHasContentDraft } from '@/hooks/useContentForm';
 import { useItem } from '@/hooks/useItem';
 import { editableSource } from '@/store/staff/editor';
 import { FormScreen } from '../navigation/FormScreen';
@@ -14,10 +15,11 @@ export const EditScreen = forStaff<'staffEditor'>(['editor'], function Edit({ to
   const state = useItem(editableSource(user.id, topic), id);
   // Once the form is up it stays, with its text, even if someone else publishes or deletes the item.
   const [hasForm, setHasForm] = useState(false);
-  if (!hasForm && state.item) {
-    if (topic === 'surveys' && state.item.status !== 'draft') {
+  const hasDraft = useHasContentDraft(topic, id);
+  if (!hasForm && (state.item || hasDraft)) {
+    if (!hasDraft && topic === 'surveys' && state.item && state.item.status !== 'draft') {
       return (
-        <Screen title={surveyTexts.results}>
+        <Screen title={surveyTexts.title}>
           <PublishedSurvey userId={user.id} saved={state.item} />
         </Screen>
       );

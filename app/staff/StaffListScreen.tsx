@@ -3,9 +3,9 @@ import { topicLook } from '@/components/topicLook';
 import { Button } from '@/components/ui/Button';
 import { links } from '@/constants/links';
 import { staffTexts } from '@/constants/texts/staff';
-import { useList } from '@/hooks/useList';
+import { useChainedLists } from '@/hooks/useList';
 import { useOpenLink } from '@/hooks/useOpenLink';
-import { staffList } from '@/store/staff/editor';
+import { staffLists } from '@/store/staff/editor';
 import { ListScreen } from '../navigation/ListScreen';
 import { forStaff } from '../navigation/signedIn';
 
@@ -14,7 +14,7 @@ export const StaffListScreen = forStaff<'staffList'>(['editor'], function StaffL
   return (
     <ListScreen
       title={staffTexts.lists[topic]}
-      list={useList(staffList(user.id, topic))}
+      list={useChainedLists(...staffLists(user.id, topic))}
       renderRow={(item) => <StaffRow item={item} />}
       empty={{ icon: topicLook[topic].icon, title: staffTexts.none }}
       header={

@@ -1,10 +1,11 @@
 import { topicLook } from '@/components/topicLook';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Scroll } from '@/components/ui/Scroll';
 import { Tile } from '@/components/ui/Tile';
 import { links } from '@/constants/links';
-import { moreTexts } from '@/constants/texts/more';
+import { pageTexts } from '@/constants/texts/pages';
 import { inboxTexts, staffTexts } from '@/constants/texts/staff';
 import { topics } from '@/lib/rules/topics';
 import { Screen } from '../navigation/Screen';
@@ -15,21 +16,29 @@ export const StaffScreen = forStaff<'staff'>(['editor', 'dispatcher'], function 
     <Screen title={staffTexts.title}>
       <Scroll>
         {user.role === 'editor' ? (
-          <Card divided>
-            {topics.map((topic) => (
+          <>
+            <Card divided>
+              {topics.map((topic) => (
+                <Row
+                  key={topic}
+                  link={links.staffList(topic)}
+                  title={staffTexts.lists[topic]}
+                  leading={<Tile {...topicLook[topic]} />}
+                />
+              ))}
               <Row
-                key={topic}
-                link={links.staffList(topic)}
-                title={staffTexts.lists[topic]}
-                leading={<Tile {...topicLook[topic]} />}
+                link={links.declarationEditor}
+                title={pageTexts.titles.accessibility}
+                leading={<Tile icon="eye" fill="brand" />}
               />
-            ))}
-            <Row
-              link={links.declarationEditor}
-              title={moreTexts.declaration}
-              leading={<Tile icon="eye" fill="brand" />}
-            />
-          </Card>
+              <Row
+                link={links.privacyEditor}
+                title={pageTexts.titles.privacy}
+                leading={<Tile icon="shield" fill="brand" />}
+              />
+            </Card>
+            <Callout icon="bell" tone="info" text={staffTexts.reach} />
+          </>
         ) : (
           <Card>
             <Row link={links.inbox} title={inboxTexts.title} leading={<Tile icon="inbox" fill="brand" />} />

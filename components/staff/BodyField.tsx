@@ -1,50 +1,39 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { staffTexts } from '@/constants/texts/staff';
-import { pictureUrl } from '@/lib/queries/pictures';
-import { htmlOfMarkdown } from '@/lib/rules/richText/markdown';
+import { htmlOfBody } from '@/lib/queries/staffColumns';
+import type { DraftBody } from '@/lib/rules/staff/drafts';
 import { trimmed } from '@/lib/rules/typedText';
+import { ToggleField } from '../form/ChoiceFields';
 import { TextField } from '../form/TextField';
 import { Card } from '../ui/Card';
-import { Chips } from '../ui/Chips';
 import { RichText } from '../ui/RichText';
+import { WithPreview } from './WithPreview';
 
-type BodyView = keyof typeof staffTexts.bodyViews;
+const { fields } = staffTexts;
 
 function Preview(): ReactElement {
-  const source: string = useWatch({ name: 'bodySource' });
-  const html = useMemo(() => htmlOfMarkdown(trimmed(source), pictureUrl('')), [source]);
+  const { text, isHtml }: DraftBody = useWatch({ name: 'body' });
+  const html = useMemo(() => htmlOfBody({ text: trimmed(text), isHtml }), [text, isHtml]);
   return (
     <Card className="h-[420px]">
-      <RichText
-        title={useFormContext().getValues('title') || staffTexts.bodyViews.preview}
-        caption=""
-        bodyHtml={html}
-      />
+      <RichText title={useFormContext().getValues('title') || staffTexts.views.preview} caption="" bodyHtml={html} />
     </Card>
   );
 }
 
 export function BodyField(): ReactElement {
-  const { trigger } = useFormContext();
-  const [view, setView] = useState<BodyView>('write');
-  // A text that is over the limit stays in the field, beside its error.
-  const show = async (wanted: BodyView): Promise<void> => setView((await trigger('bodySource')) ? wanted : 'write');
+  const isHtml: boolean = useWatch({ name: 'body.isHtml' });
+  const [wasHtml] = useState(isHtml);
   return (
-    <View className="gap-2">
-      <Chips
-        label={staffTexts.bodyViewLabel}
-        options={staffTexts.bodyViews}
-        value={view}
-        onChange={(wanted) => void show(wanted)}
-        stretch
+    <WithPreview name="body" preview={<Preview />}>
+      <TextField
+        name="body.text"
+        label={fields.body}
+        help={isHtml ? staffTexts.htmlHelp : staffTexts.markdownHelp}
+        multiline
       />
-      {view === 'write' ? (
-        <TextField name="bodySource" label={staffTexts.fields.body} help={staffTexts.markdownHelp} multiline />
-      ) : (
-        <Preview />
-      )}
-    </View>
+      {(isHtml || wasHtml) && <ToggleField name="body.isHtml" label={fields.isHtml} />}
+    </WithPreview>
   );
 }

@@ -4,21 +4,23 @@ import { eventTexts } from '@/constants/texts/events';
 import { newsTexts } from '@/constants/texts/news';
 import { staffTexts } from '@/constants/texts/staff';
 import { surveyTexts } from '@/constants/texts/surveys';
+import { zoneHelp } from '@/lib/rules/staff/labels';
 import type { Subject } from '@/lib/rules/staff/staffItem';
 import { ChipsField, ToggleField } from '../form/ChoiceFields';
 import { TextField } from '../form/TextField';
 import { TimeField } from '../form/TimeField';
 import { BodyField } from './BodyField';
+import { EventTimesField } from './EventTimesField';
 import { PictureField } from './PictureField';
 import { QuestionsField } from './QuestionsField';
+import { SurveyPreview } from './SurveyPreview';
+import { WithPreview } from './WithPreview';
 
 const { fields } = staffTexts;
 const title = <TextField name="title" label={fields.title} />;
 const description = <TextField name="description" label={fields.description} multiline />;
 
-const StartField = (props: { name: string; label: string }): ReactElement => (
-  <TimeField {...props} help={staffTexts.zone(new Intl.DateTimeFormat().resolvedOptions().timeZone)} />
-);
+const StartField = (props: { name: string; label: string }): ReactElement => <TimeField {...props} help={zoneHelp()} />;
 
 export const contentFields: Record<Subject, ReactElement> = {
   alerts: (
@@ -26,7 +28,7 @@ export const contentFields: Record<Subject, ReactElement> = {
       {title}
       <ChipsField name="severity" label={fields.severity} options={alertTexts.severities} />
       <ChipsField name="type" label={fields.type} options={alertTexts.types} />
-      <TextField name="area" label={alertTexts.facts.area} />
+      <TextField name="area" label={alertTexts.facts.area} help={staffTexts.areaHelp} multiline />
       {description}
       <StartField name="startsAt" label={alertTexts.facts.start} />
       <TimeField name="expectedEndAt" label={alertTexts.facts.end} optionalAfter="startsAt" />
@@ -37,8 +39,7 @@ export const contentFields: Record<Subject, ReactElement> = {
       {title}
       <ChipsField name="category" label={eventTexts.categoryLabel} options={eventTexts.categories} />
       <TextField name="venue" label={eventTexts.facts.venue} />
-      <StartField name="startsAt" label={eventTexts.facts.start} />
-      <TimeField name="endsAt" label={eventTexts.facts.end} />
+      <EventTimesField />
       {description}
       <PictureField name="imageKey" />
     </>
@@ -59,7 +60,9 @@ export const contentFields: Record<Subject, ReactElement> = {
       <StartField name="opensAt" label={fields.opensAt} />
       <TimeField name="closesAt" label={fields.closesAt} />
       <ToggleField name="resultsPublic" label={fields.resultsPublic} />
-      <QuestionsField />
+      <WithPreview name="questions" preview={<SurveyPreview />}>
+        <QuestionsField />
+      </WithPreview>
     </>
   ),
   pages: <BodyField />,

@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
 import { useFieldWork } from '@/hooks/useCheckedForm';
-import { useShowToast } from '@/hooks/useShowToast';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useUser } from '@/hooks/useUser';
 import { newId } from '@/lib/device/ids';
@@ -17,9 +16,8 @@ import { Picture } from '../ui/Picture';
 
 export function PictureField({ name }: { name: string }): ReactElement {
   const user = useUser();
-  const showToast = useShowToast();
-  const { field } = useController({ name });
-  const inTurn = useFieldWork();
+  const { field, fieldState } = useController({ name });
+  const inTurn = useFieldWork(name, (error) => staffTexts.pictureFailed(failureText(error)));
   const pick = usePhotoPicker();
   const label = staffTexts.fields.picture;
 
@@ -28,16 +26,12 @@ export function PictureField({ name }: { name: string }): ReactElement {
     if (!uri || !user) return;
     // Random, since whoever knows a key can see the picture, also a draft's.
     const key = `${newId()}.jpg`;
-    try {
-      await uploadPicture(user.id, key, await readPhoto(uri));
-      field.onChange(key);
-    } catch (error) {
-      showToast(staffTexts.pictureFailed(failureText(error)), 'warning');
-    }
+    await uploadPicture(user.id, key, await readPhoto(uri));
+    field.onChange(key);
   }
 
   return (
-    <Field label={label}>
+    <Field label={label} error={fieldState.error?.message}>
       {!!field.value && <Picture url={pictureUrl(field.value)} label={label} shape="cover" icon="image" tone="muted" />}
       {field.value ? (
         <Button look="outline" label={formTexts.remove(label)} onPress={() => void field.onChange(null)} />

@@ -5,7 +5,9 @@ import { staffTexts } from '@/constants/texts/staff';
 import { useClock } from '@/hooks/useClock';
 import { useList } from '@/hooks/useList';
 import { useAppDispatch } from '@/hooks/useStore';
-import type { Editable } from '@/lib/rules/staff/staffItem';
+import { draftOf } from '@/lib/rules/staff/drafts';
+import { isScheduled } from '@/lib/rules/staff/labels';
+import type { ContentStatus, Editable } from '@/lib/rules/staff/staffItem';
 import { surveyDeadline } from '@/lib/rules/surveys/labels';
 import type { Comment } from '@/lib/rules/surveys/results';
 import { isOpen, surveySchema } from '@/lib/rules/surveys/survey';
@@ -16,6 +18,8 @@ import { Fact } from '../ui/Fact';
 import { Headline } from '../ui/Headline';
 import { ListView } from '../ui/ListView';
 import { Section } from '../ui/Section';
+import { ExportButton } from './ExportButton';
+import { ScheduledSurvey } from './ScheduledSurvey';
 
 const renderComment = ({ texts }: Comment): ReactElement => (
   <>
@@ -25,24 +29,15 @@ const renderComment = ({ texts }: Comment): ReactElement => (
   </>
 );
 
-/** Past the draft a survey cannot be edited: its editor sees the answers, and can close it. */
-export function PublishedSurvey({ userId, saved }: { userId: string; saved: Editable }): ReactElement {
-  const dispatch = useAppDispatch();
+type Props = { userId: string; saved: Editable };
+
+function SurveyAnswers({ userId, saved, onClose }: Props & { onClose: () => Promise<unknown> }): ReactElement {
   const survey = v.parse(surveySchema, saved);
   const { deadline, canClose } = useClock((now) => ({
     deadline: surveyDeadline(survey, now),
     canClose: isOpen(survey, now),
   }));
   const comments = useList(commentList(userId, survey.id));
-  const close = (): Promise<void> =>
-    dispatch(
-      saveContent(userId, {
-        subject: 'surveys',
-        id: survey.id,
-        fields: { status: 'closed' },
-        seenVersion: saved.updatedAt,
-      }),
-    );
   return (
     <ListView
       list={comments}
@@ -50,20 +45,34 @@ export function PublishedSurvey({ userId, saved }: { userId: string; saved: Edit
       empty={{ icon: 'message-square', title: staffTexts.noComments }}
       header={
         <View className="gap-5">
-          <Headline title={survey.title} caption={deadline} text={survey.description} />
+          <Headline title={survey.title} caption={deadline} townText={survey.description} />
           {canClose && (
             <DangerButton
               icon="lock"
               label={staffTexts.close}
               question={staffTexts.closing}
-              onConfirm={close}
+              onConfirm={onClose}
               doneText={staffTexts.saved}
             />
           )}
+          <ExportButton userId={userId} surveyId={survey.id} />
           <SurveyResults source={staffResultsSource(userId)} surveyId={survey.id} asOf={comments.checkedAt} />
           <Section title={staffTexts.comments} />
         </View>
       }
     />
+  );
+}
+
+/** Past the draft a survey cannot be edited. Until it opens it can go back to draft, and then it shows its answers. */
+export function PublishedSurvey({ userId, saved }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const survey = draftOf('surveys', saved);
+  const moveTo = (status: ContentStatus) => (): Promise<unknown> =>
+    dispatch(saveContent(userId, { subject: 'surveys', id: saved.id, draft: { ...survey, status }, seen: saved }));
+  return useClock((now) => isScheduled(survey.status, survey.opensAt, now)) ? (
+    <ScheduledSurvey survey={survey} onUnschedule={moveTo('draft')} />
+  ) : (
+    <SurveyAnswers userId={userId} saved={saved} onClose={moveTo('closed')} />
   );
 }

@@ -7,6 +7,9 @@ export type DateTimeInputProps = {
   /** NaN while what is typed is not a whole date. */
   value: number;
   onChange: (time: number) => void;
+  /** Asks for a day alone. Any moment of that day comes back. */
+  isDay?: boolean;
+  disabled: boolean;
   /** Android has only dialogs, so it needs something to tap. */
   renderOpener: (open: () => void) => ReactElement;
 };
@@ -19,14 +22,22 @@ const askAndroid = (mode: 'date' | 'time', time: number, onChosen: (time: number
     onValueChange: (_event, date) => onChosen(date.getTime()),
   });
 
-export function DateTimeInput({ label, value, onChange, renderOpener }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({
+  label,
+  value,
+  onChange,
+  isDay,
+  disabled,
+  renderOpener,
+}: DateTimeInputProps): ReactElement {
   if (Platform.OS === 'android')
-    return renderOpener(() => askAndroid('date', value, (day) => askAndroid('time', day, onChange)));
+    return renderOpener(() => askAndroid('date', value, isDay ? onChange : (day) => askAndroid('time', day, onChange)));
   return (
     <DateTimePicker
       accessibilityLabel={label}
-      mode="datetime"
+      mode={isDay ? 'date' : 'datetime'}
       display="compact"
+      disabled={disabled}
       // The only way to a 24-hour clock on iOS.
       locale="en-GB"
       value={new Date(value)}

@@ -1,16 +1,23 @@
+import { logError } from '@/lib/device/log';
 import { sendDueNotifications } from '@/lib/queries/push';
 import { fetchComments, fetchResults } from '@/lib/queries/responses';
 import {
   fetchEditable,
-  fetchStaffItems,
+  fetchLiveStaffItems,
+  fetchOtherStaffItems,
   removeDraft,
-  sendAlertUpdate,
   sendChange,
   type Change,
 } from '@/lib/queries/staff';
 import { removeDroppedPictures } from '@/lib/queries/staffPictures';
 import type { Page, Timed } from '@/lib/rules/listing';
-import { staffListing, type Editable, type StaffItem, type Subject } from '@/lib/rules/staff/staffItem';
+import {
+  liveStaffListing,
+  otherStaffListing,
+  type Editable,
+  type StaffItem,
+  type Subject,
+} from '@/lib/rules/staff/staffItem';
 import { commentListing, type Comment, type Results } from '@/lib/rules/surveys/results';
 import type { Topic } from '@/lib/rules/topics';
 import { comments, editables, staffItems, staffResults } from './slice';
@@ -20,12 +27,21 @@ import { dashboardRead } from '../dashboard/read';
 import { reload } from '../core/reads/load';
 import type { Thunk } from '../types';
 
-export const staffList = (ownerId: string, topic: Topic): ListSource<StaffItem> => ({
-  collection: staffItems,
-  listing: staffListing(topic),
-  ownerId,
-  fetch: (after) => fetchStaffItems(ownerId, topic, after),
-});
+/** The live items, and then all others. */
+export const staffLists = (ownerId: string, topic: Topic): [ListSource<StaffItem>, ListSource<StaffItem>] => [
+  {
+    collection: staffItems,
+    ownerId,
+    listing: liveStaffListing(topic),
+    fetch: (after) => fetchLiveStaffItems(ownerId, topic, after),
+  },
+  {
+    collection: staffItems,
+    ownerId,
+    listing: otherStaffListing(topic),
+    fetch: (after) => fetchOtherStaffItems(ownerId, topic, after),
+  },
+];
 
 export const commentList = (ownerId: string, surveyId: string): ListSource<Comment> => ({
   collection: comments,
@@ -46,20 +62,20 @@ export const staffResultsSource = (ownerId: string): ItemSource<Results> => ({
   fetch: (id) => fetchResults(id, ownerId),
 });
 
+type Written = Thunk<Promise<Editable | undefined>>;
+
 const write =
-  (userId: string, subject: Subject, id: string, send: () => Promise<Timed<Page<Editable>>>): Thunk<Promise<void>> =>
+  (userId: string, subject: Subject, id: string, send: () => Promise<Timed<Page<Editable>>>): Written =>
   async (dispatch) => {
-    await dispatch(writeItem(editableSource(userId, subject), id, send));
+    const saved = await dispatch(writeItem(editableSource(userId, subject), id, send));
     void sendDueNotifications();
     void dispatch(reload(dashboardRead));
-    void Promise.allSettled([removeDroppedPictures(userId)]);
+    removeDroppedPictures(userId).catch((error) => logError('remove dropped pictures', error));
+    return saved;
   };
 
-export const saveContent = (userId: string, change: Change): Thunk<Promise<void>> =>
+export const saveContent = <Kind extends Subject>(userId: string, change: Change<Kind>): Written =>
   write(userId, change.subject, change.id, () => sendChange(userId, change));
 
-export const updateAlert = (userId: string, alert: Editable, status: string, note: string): Thunk<Promise<void>> =>
-  write(userId, 'alerts', alert.id, () => sendAlertUpdate(userId, alert, status, note));
-
-export const deleteDraft = (userId: string, subject: Subject, id: string): Thunk<Promise<void>> =>
-  write(userId, subject, id, () => removeDraft(userId, subject, id));
+export const deleteDraft = (userId: string, subject: Subject, seen: Editable): Written =>
+  write(userId, subject, seen.id, () => removeDraft(userId, subject, seen));

@@ -1,24 +1,27 @@
-import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { limits } from '@/constants/limits';
 import { questionTexts, staffTexts } from '@/constants/texts/staff';
-import { alertTypes, severities } from '../alerts/alert';
+import { alertSchema, alertTypes, severities, type TimelineEntry } from '../alerts/alert';
 import { eventCategories } from '../events/event';
 import { newsKinds } from '../news/newsItem';
 import { hasOptions, questionSchema, surveyKinds } from '../surveys/survey';
 import { trimmed, typedText } from '../typedText';
 import { instant } from '../values';
+import { contentStatus, type Editable, type Subject } from './staffItem';
 
-export type Draft = Record<string, unknown>;
+export type DraftBody = { text: string; isHtml: boolean };
 
 const title = typedText(1, limits.title);
-const place = typedText(1, limits.place);
 const description = typedText(0, limits.description);
-const bodySource = typedText(0, limits.body);
+const status = contentStatus;
 const pictureKey = v.nullable(v.string());
 const time = v.message(instant, staffTexts.badTime);
 
-const inOrder = <Fields extends Draft>(
+/** An imported text stays HTML, since plain text cannot hold all that HTML can. */
+const body = (shortest: number): v.GenericSchema<unknown, DraftBody> =>
+  v.object({ text: typedText(shortest, limits.body), isHtml: v.boolean() });
+
+const inOrder = <Fields extends Record<string, unknown>>(
   schema: v.GenericSchema<unknown, Fields>,
   start: keyof Fields,
   end: keyof Fields,
@@ -54,25 +57,30 @@ const questionDraft = v.pipe(
   }),
 );
 
-export const alertDraft = inOrder(
+const alertDraft = inOrder(
   v.object({
+    status,
     title,
     type: v.picklist(alertTypes),
     severity: v.picklist(severities),
-    area: place,
+    area: typedText(1, limits.area),
     description,
     startsAt: time,
     expectedEndAt: v.nullable(time),
+    note: v.optional(typedText(0, limits.note), ''),
+    /** Null until the editor has chosen. */
+    notify: v.optional(v.nullable(v.boolean()), null),
   }),
   'startsAt',
   'expectedEndAt',
 );
 
-export const eventDraft = inOrder(
+const eventDraft = inOrder(
   v.object({
+    status,
     title,
     category: v.picklist(eventCategories),
-    venue: place,
+    venue: typedText(1, limits.place),
     description,
     startsAt: time,
     endsAt: time,
@@ -82,10 +90,12 @@ export const eventDraft = inOrder(
   'endsAt',
 );
 
-export const newsDraft = v.object({ title, kind: v.picklist(newsKinds), bodySource, coverKey: pictureKey });
+// A draft may be empty. The database refuses to publish one.
+const newsDraft = v.object({ status, title, kind: v.picklist(newsKinds), body: body(0), coverKey: pictureKey });
 
-export const surveyDraft = inOrder(
+const surveyDraft = inOrder(
   v.object({
+    status,
     title,
     kind: v.picklist(surveyKinds),
     description,
@@ -98,8 +108,26 @@ export const surveyDraft = inOrder(
   'closesAt',
 );
 
-export const pageDraft = v.object({ bodySource });
+const schemas = {
+  alerts: alertDraft,
+  events: eventDraft,
+  news: newsDraft,
+  surveys: surveyDraft,
+  pages: v.object({ status, body: body(1) }),
+};
 
-/** Only these are saved, so an edit does not undo someone else's change to another field. */
-export const changedFields = (before: Draft | undefined, after: Draft): Draft =>
-  Object.fromEntries(Object.entries(after).filter(([name, value]) => !before || !isEqual(before[name], value)));
+/** What each kind's form holds. */
+export type Drafts = { [Kind in Subject]: v.InferOutput<(typeof schemas)[Kind]> };
+export type Draft = Drafts[Subject];
+
+export const draftSchemas: { [Kind in Subject]: v.GenericSchema<unknown, Drafts[Kind]> } = schemas;
+
+/** Also for an item that the form would refuse, as an imported one may be: the form then says what to mend. */
+export const draftOf = <Kind extends Subject>(subject: Kind, saved: object): Drafts[Kind] =>
+  v.safeParse(draftSchemas[subject], saved).output as Drafts[Kind];
+
+export const alertTimelineOf = (saved: Editable): TimelineEntry[] => v.parse(alertSchema, saved).timeline;
+
+/** The switch starts on for a critical alert, and off for others. */
+export const notifies = ({ notify }: Pick<Drafts['alerts'], 'notify'>, saved: Drafts['alerts'] | undefined): boolean =>
+  notify ?? (saved?.severity === 'critical' && saved.status !== 'resolved');
