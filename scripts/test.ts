@@ -6,12 +6,19 @@ import { testEnvironment } from './lib/localSupabase';
 // With arguments, as in `npm test -- outbox`, only the matching Jest tests run.
 const jestArguments = process.argv.slice(2);
 
-async function checkSource(): Promise<void> {
-  await run('prettier', ['--check', '.']);
-  await run('eslint', ['--max-warnings', '0', '.']);
-  await run('tsc', ['--noEmit']);
-  await run('tsc', ['--project', 'supabase/functions']);
-  await run('knip', []);
+// At low priority, since the tests that run beside these wait for a real server within time limits.
+async function runWithoutDatabase(): Promise<void> {
+  for (const command of [
+    'prettier --check .',
+    'eslint --max-warnings 0 .',
+    'tsc --noEmit',
+    'tsc --project supabase/functions',
+    'knip',
+    'jest --selectProjects unit',
+    'tsx scripts/test-bundles.ts',
+    'tsx scripts/build-native.ts',
+  ])
+    await run('nice', command.split(' '));
 }
 
 // One suite at a time, since they share one database.
@@ -30,10 +37,6 @@ function needsDatabase(): boolean {
 main(async () => {
   if (jestArguments.length > 0) return needsDatabase() ? runWithDatabase(jestArguments) : run('jest', jestArguments);
 
-  // What needs no database runs beside what does.
-  const results = await Promise.allSettled([
-    checkSource().then(() => run('jest', ['--maxWorkers=1', '--selectProjects', 'unit'])),
-    runWithDatabase(['--ignoreProjects', 'unit']),
-  ]);
+  const results = await Promise.allSettled([runWithoutDatabase(), runWithDatabase(['--ignoreProjects', 'unit'])]);
   for (const result of results) if (result.status === 'rejected') throw result.reason;
 });

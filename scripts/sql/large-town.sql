@@ -76,5 +76,5 @@ insert into devices (id, topics) select md5('device' || n), '{alerts}' from gene
 
 insert into private.push_feed (record_id, topic, user_id, payload)
 select gen_random_uuid(), case when n % 100 = 0 then 'news' end, case when n % 100 <> 0 then md5('user' || 1 + n % 5000)::uuid end,
-  jsonb_build_object('title', pg_temp.words(5))
+  jsonb_build_object('title', pg_temp.words(5), 'item_id', gen_random_uuid(), 'at', now())
 from generate_series(1, 20000) n;
