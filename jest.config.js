@@ -17,6 +17,7 @@ const fakes = Object.fromEntries(
     'expo-image-(picker|manipulator)': 'photos',
     'expo-location': 'location',
     'expo-notifications': 'notifications',
+    'expo-sharing': 'sharing',
     'react-native-webview': 'system',
   }).map(([library, fake]) => [`^${library}$`, `<rootDir>/tests/support/fakes/${fake}.js`]),
 );

@@ -31,6 +31,7 @@ export const routes = {
   staffCreator: { path: links.staffCreator(TOPIC), under: 'staffList' },
   staffEditor: { path: links.staffEditor(TOPIC, ':id'), under: 'staffList' },
   declarationEditor: { path: links.declarationEditor, under: 'staff' },
+  privacyEditor: { path: links.privacyEditor, under: 'staff' },
   inbox: { path: links.inbox, under: 'staff' },
   inboxReport: { path: links.inboxReport(':id'), under: 'inbox' },
   notFound: { path: '/*', under: 'dashboard' },

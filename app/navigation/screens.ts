@@ -15,10 +15,10 @@ import { ReportsScreen } from '../resident/ReportsScreen';
 import { SurveyScreen } from '../resident/SurveyScreen';
 import { SurveysScreen } from '../resident/SurveysScreen';
 import { CreateScreen } from '../staff/CreateScreen';
-import { DeclarationEditorScreen } from '../staff/DeclarationEditorScreen';
 import { EditScreen } from '../staff/EditScreen';
 import { InboxReportScreen } from '../staff/InboxReportScreen';
 import { InboxScreen } from '../staff/InboxScreen';
+import { DeclarationEditorScreen, PrivacyEditorScreen } from '../staff/PageEditorScreen';
 import { StaffListScreen } from '../staff/StaffListScreen';
 import { StaffScreen } from '../staff/StaffScreen';
 import { AlertsScreen } from '../tabs/AlertsScreen';
@@ -54,6 +54,7 @@ export const screens: { [Name in RouteName]: () => ComponentType<ScreenProps<Nam
   staffCreator: () => CreateScreen,
   staffEditor: () => EditScreen,
   declarationEditor: () => DeclarationEditorScreen,
+  privacyEditor: () => PrivacyEditorScreen,
   inbox: () => InboxScreen,
   inboxReport: () => InboxReportScreen,
   notFound: () => NotFoundScreen,
