@@ -41,6 +41,7 @@ lateral (values
   ('Winter concert', 'cultural', 'The town band and the school choir share the stage. Entry is free, and the hall has a hearing loop.', date_trunc('hour', now()), interval '3 hours', 'Town hall', 'concert'),
   ('Seniors’ coffee morning', 'social', 'Coffee, cake and company. Volunteers can help with phones and forms.', today + interval '1 day 10 hours', interval '2 hours', 'Library', 'mill'),
   ('Riverside 5 km run', 'sporting', 'A flat, timed course along the towpath. Numbers are handed out from 09:00. Walkers are welcome.', today + interval '3 days 9.5 hours', interval '90 minutes', 'Boathouse', 'river'),
+  ('Town fair', 'social', 'Stalls, rides and music fill the square from morning to night.', today + interval '6 days', interval '1 day', 'Market Square', 'town-hall'),
   ('Repair café', 'social', 'Bring a broken lamp, toy or jacket, and mend it with a neighbour who knows how.', today + interval '8 days 14 hours', interval '3 hours', 'Community centre', null),
   ('Riverton in old photographs', 'cultural', 'A century of streets, floods and fairs, from residents’ own albums.', today + interval '12 days 10 hours', interval '30 days 7 hours', 'Mill gallery', 'mill'),
   ('Junior football cup', 'sporting', 'Eight school teams play over two days. The final starts at 15:00 on the second.', today + interval '17 days 9 hours', interval '32 hours', 'Sports hall', 'park'),
@@ -76,6 +77,23 @@ from (
   ) story (n, kind, title, body, picture),
   unnest(array['Hillside', 'the Old Town', 'Quayside', 'Millbrook', 'Eastfield', 'the Station Quarter']) with ordinality district (place, n)
 ) item (kind, title, body, picture, age);
+
+insert into public.static_pages (slug, body_source, body_html)
+select slug,
+  string_agg(concat('## ' || heading || E'\n\n', paragraph), E'\n\n' order by position),
+  string_agg(concat('<h2>' || heading || '</h2>', '<p>', paragraph, '</p>'), '' order by position)
+from (values
+  ('accessibility', 1, null, 'Riverton is an invented town, and this is a sample of a declaration. The town wants everyone to be able to use this app.'),
+  ('accessibility', 2, 'What you can do', 'Text follows the size set on your phone, up to twice the usual. Every button has a spoken name, and the app follows your choice of light or dark.'),
+  ('accessibility', 3, 'What is not accessible yet', 'Some pictures in older articles have no description. The pin on the report form is easier to place by sight; you can type an address instead.'),
+  ('accessibility', 4, 'Tell us about a barrier', 'Write to access@riverton.example or call 0808 157 0142. We answer within ten working days, and can send any content in another form.'),
+  ('privacy', 1, null, 'Riverton is an invented town, and this is a sample of a notice. Riverton Town Council is responsible for the data that this app stores.'),
+  ('privacy', 2, 'Reading', 'You need no account to read, and the app has no advertising or tracking. My streets and unsent drafts stay on your phone. If you turn on notifications or sign in, we keep a random number for your installation and the topics you chose.'),
+  ('privacy', 3, 'Reports and surveys', 'When you sign in we keep your e-mail address. The text, photos and place of a report go to the department that handles it, and are deleted two years after it is closed. Editors see survey answers without names.'),
+  ('privacy', 4, 'Deleting your account', 'Open More, then Account, then Delete account. Your reports and photos go with it, and your survey answers stay with no link to you. While a survey that you answered is open, we keep a keyed hash of your address so that it cannot answer twice. The hash has no link to your answers, and goes when the survey closes.'),
+  ('privacy', 5, 'Your rights', 'For a copy of your data, a correction or a complaint, write to privacy@riverton.example or call 0808 157 0142.')
+) section (slug, position, heading, paragraph)
+group by slug;
 
 insert into public.surveys (id, title, kind, description, opens_at, closes_at, status, results_public) values
   ('5a27e700-0000-4000-8000-000000000001', 'What should Linden Park get first?', 'consultation',

@@ -9,22 +9,25 @@ import { useClock } from '@/hooks/useClock';
 import { useList } from '@/hooks/useList';
 import { useNoAlertsLine } from '@/hooks/useNoAlertsLine';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
+import { useAppSelector } from '@/hooks/useStore';
 import { rankAlerts } from '@/lib/rules/alerts/ranking';
 import { alertLists } from '@/store/alerts/sources';
+import { selectStreets } from '@/store/streets/slice';
 import { ListScreen } from '../navigation/ListScreen';
 
 export function AlertsScreen(): ReactElement {
   const [segment, setSegment] = useState<keyof typeof alertLists>('current');
   const isCurrent = segment === 'current';
   const list = useList(alertLists[segment]);
-  const items = useClock((now) => (isCurrent ? rankAlerts(list.items, now) : list.items));
+  const streets = useAppSelector(selectStreets);
+  const items = useClock((now) => (isCurrent ? rankAlerts(list.items, streets, now) : list.items));
   const noAlerts = useNoAlertsLine(list);
   useShownAlerts(isCurrent ? items : []);
   return (
     <ListScreen
       title={commonTexts.tabs.alerts}
       list={{ ...list, items }}
-      renderRow={(alert) => <AlertRow alert={alert} />}
+      renderRow={(alert) => <AlertRow alert={alert} isListed />}
       empty={{
         icon: noAlerts.isCertain ? 'check-circle' : 'clock',
         title: isCurrent ? noAlerts.text : alertTexts.noneResolved,

@@ -1,16 +1,32 @@
 import type { ReactElement } from 'react';
 import { alertTexts } from '@/constants/texts/alerts';
-import type { Alert } from '@/lib/rules/alerts/alert';
-import type { Mark } from '@/lib/rules/marks';
+import type { AlertSummary } from '@/lib/rules/alerts/alert';
+import type { AlertLabels } from '@/lib/rules/alerts/labels';
 import { MarkDot, Pill } from '../ui/Pill';
 import { alertStatusTones, severityFill } from './look';
 
-type Props = { alert: Alert; mark?: Mark | null; isOnAlarm?: boolean };
+type Props = {
+  alert: AlertSummary;
+  labels: AlertLabels;
+  /** The dashboard leaves "Active" out, since everything there is. */
+  saysActive?: boolean;
+  isOnAlarm?: boolean;
+};
 
-export const AlertPills = ({ alert, mark, isOnAlarm }: Props): ReactElement => (
-  <>
-    <Pill text={alertTexts.severities[alert.severity]} fill={severityFill(alert)} />
-    <Pill text={alertTexts.statuses[alert.status]} fill={isOnAlarm ? 'onAlarm' : alertStatusTones[alert.status]} />
-    {mark && <MarkDot mark={mark} />}
-  </>
-);
+export function AlertPills({ alert, labels, saysActive, isOnAlarm }: Props): ReactElement {
+  const { isPlanned, area, mark } = labels;
+  const tone = isPlanned ? 'muted' : alertStatusTones[alert.status];
+  return (
+    <>
+      <Pill text={alertTexts.severities[alert.severity]} fill={severityFill(alert)} />
+      {(saysActive || isPlanned || alert.status !== 'active') && (
+        <Pill
+          text={isPlanned ? alertTexts.planned : alertTexts.statuses[alert.status]}
+          fill={isOnAlarm ? 'onAlarm' : tone}
+        />
+      )}
+      {area.own !== null && <Pill text={alertTexts.yourStreet} fill="solid" />}
+      {mark && <MarkDot mark={mark} />}
+    </>
+  );
+}

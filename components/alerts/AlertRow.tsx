@@ -1,26 +1,36 @@
 import { memo, type ReactElement } from 'react';
 import { links } from '@/constants/links';
-import { useClock } from '@/hooks/useClock';
-import { useMark } from '@/hooks/useMark';
-import { alertRevision, type Alert } from '@/lib/rules/alerts/alert';
-import { alertTiming, spokenAlert } from '@/lib/rules/alerts/labels';
+import { useAlertLabels } from '@/hooks/useAlertLabels';
+import type { AlertSummary } from '@/lib/rules/alerts/alert';
+import { onOneLine, spokenAlert } from '@/lib/rules/alerts/labels';
 import { dotted } from '@/lib/rules/phrases';
 import { Row } from '../ui/Row';
 import { Tile } from '../ui/Tile';
 import { AlertPills } from './AlertPills';
-import { alertIcons, severityFill } from './look';
+import { alertIcon, severityFill } from './look';
+import { TimedNote } from './TimedNote';
 
-export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): ReactElement {
-  const timing = useClock((now) => alertTiming(alert, now));
-  const mark = useMark(alertRevision(alert));
+/** `isListed` is for the Alerts tab, where every row has its type's icon and its status. */
+type Props = { alert: AlertSummary; isListed?: boolean };
+
+export const AlertRow = memo(function AlertRow({ alert, isListed }: Props): ReactElement {
+  const labels = useAlertLabels(alert);
+  const { area, start, end, updated, note, isPlanned } = labels;
   return (
     <Row
       link={links.alert(alert.id)}
-      label={spokenAlert(alert, timing, mark)}
-      leading={<Tile icon={alertIcons[alert.type]} fill={severityFill(alert)} />}
-      pills={<AlertPills alert={alert} mark={mark} />}
+      label={spokenAlert(alert, labels)}
+      leading={
+        <Tile
+          icon={isPlanned && !isListed ? 'calendar' : alertIcon(alert)}
+          fill={isPlanned ? 'muted' : severityFill(alert)}
+        />
+      }
+      pills={<AlertPills alert={alert} labels={labels} saysActive={isListed} />}
       title={alert.title}
-      caption={dotted(alert.area, timing)}
+      caption={dotted(area.short, start, end, updated)}
+      // A note that is older than the last update says so.
+      note={note && (note.isLastUpdate ? onOneLine(note.text) : <TimedNote note={note} />)}
     />
   );
 });

@@ -1,25 +1,20 @@
-import { memo, useState, type ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { links } from '@/constants/links';
 import { dashboardTexts } from '@/constants/texts/dashboard';
-import { useCollection } from '@/hooks/useCollection';
 import { useNoAlertsLine } from '@/hooks/useNoAlertsLine';
-import { useShownAlerts } from '@/hooks/useShownAlerts';
 import { useAppSelector } from '@/hooks/useStore';
-import { currentAlerts } from '@/lib/rules/alerts/listings';
-import { foldAlerts, rankAlerts } from '@/lib/rules/alerts/ranking';
-import { listed } from '@/lib/rules/listing';
-import { alerts } from '@/store/alerts/slice';
+import { selectArrangedAlerts } from '@/store/dashboard/alertGroups';
 import { selectAreAlertsIncomplete, selectCount, selectDashboardFreshness } from '@/store/dashboard/selectors';
 import { AlertRow } from '../alerts/AlertRow';
 import { CriticalAlertCard } from '../alerts/CriticalAlertCard';
 import { Callout } from '../ui/Callout';
-import { Card } from '../ui/Card';
+import { Contained } from '../ui/Contained';
 import { Fact } from '../ui/Fact';
-import { Text } from '../ui/Text';
-import { Touch, type Action } from '../ui/Touch';
+import { Section } from '../ui/Section';
 import { Block } from './Block';
-import { ResolvedLines } from './ResolvedLines';
+import { FoldedCard, LastRow } from './FoldedCard';
 
 const texts = dashboardTexts.alerts;
 
@@ -28,45 +23,35 @@ function NoAlerts(): ReactElement {
   return isCertain ? <Fact icon="check-circle" tone="good" text={text} /> : <Fact icon="clock" text={text} />;
 }
 
-const LastRow = (props: Action & { label: string; 'aria-expanded'?: boolean }): ReactElement => (
-  <Touch {...props} className="justify-center p-3">
-    <Text size="caption" colour="brand" strong className="text-center">
-      {props.label}
-    </Text>
-  </Touch>
-);
-
 export const AlertsBlock = memo(function AlertsBlock(): ReactElement {
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const { urgent, live, planned } = useAppSelector(selectArrangedAlerts, isEqual);
   const isIncomplete = useAppSelector(selectAreAlertsIncomplete);
-  const ranked = useCollection(alerts, (saved, now) => rankAlerts(listed(currentAlerts, saved, now), now));
-  const notHeld = useAppSelector((state) => selectCount(state, 'alerts') ?? 0) - ranked.length;
-  const { critical, others, folded } = foldAlerts(ranked);
-  const rows = isUnfolded ? [...others, ...folded] : others;
-  useShownAlerts([...critical, ...rows]);
+  const held = urgent.length + live.length + planned.length;
+  const total = useAppSelector((state) => Math.max(held, selectCount(state, 'alerts') ?? 0));
+  const hasLive = held > planned.length;
+  const plannedCard = planned.length > 0 && <FoldedCard rows={planned} Row={AlertRow} />;
 
   return (
-    <Block topic="alerts" isEmpty={ranked.length === 0} emptyLine={<NoAlerts />}>
-      {isIncomplete && <Callout icon="alert-circle" tone="warning" text={texts.incomplete} />}
-      {critical.map((alert) => (
-        <CriticalAlertCard key={alert.id} alert={alert} />
-      ))}
-      {rows.length > 0 && (
-        <Card divided>
-          {rows.map((alert) => (
-            <AlertRow key={alert.id} alert={alert} />
-          ))}
-          {folded.length > 0 && (
-            <LastRow
-              label={isUnfolded ? texts.showFewer : texts.showMore(folded.length)}
-              aria-expanded={isUnfolded}
-              onPress={() => setIsUnfolded(!isUnfolded)}
-            />
-          )}
-        </Card>
+    <>
+      <Block
+        topic="alerts"
+        title={urgent.length > 0 ? texts.heading(total, urgent.length) : undefined}
+        isEmpty={held === 0}
+        emptyLine={<NoAlerts />}
+      >
+        {isIncomplete && <Callout icon="alert-circle" tone="warning" text={texts.incomplete} />}
+        {urgent.map((alert) => (
+          <CriticalAlertCard key={alert.id} alert={alert} />
+        ))}
+        {live.length > 0 && <FoldedCard rows={live} Row={AlertRow} />}
+        {!hasLive && plannedCard}
+        {total > held && <LastRow text={texts.notShown(total - held)} link={links.alerts} />}
+      </Block>
+      {hasLive && plannedCard && (
+        <Section title={texts.planned}>
+          <Contained>{plannedCard}</Contained>
+        </Section>
       )}
-      {notHeld > 0 && <LastRow label={texts.notShown(notHeld)} link={links.alerts} />}
-      <ResolvedLines />
-    </Block>
+    </>
   );
 });

@@ -5,8 +5,10 @@ import type { Mark } from '@/lib/rules/marks';
 import { Text } from './Text';
 import { fillOf, type Fill } from './tones';
 
-export function Pill({ text, fill }: { text: string; fill: Fill }): ReactElement {
-  const { background, colour } = fillOf(fill);
+const solid = { background: 'bg-brand', colour: 'onSolid' } as const;
+
+export function Pill({ text, fill }: { text: string; fill: Fill | 'solid' }): ReactElement {
+  const { background, colour } = fill === 'solid' ? solid : fillOf(fill);
   return (
     <Text size="pill" colour={colour} strong className={`overflow-hidden rounded-pill px-2 py-0.5 ${background}`}>
       {text}

@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touch, type Action } from './Touch';
 
-type Props = PropsWithChildren<{ title: string; all?: { label: string; link: string } }>;
+type Props = PropsWithChildren<{ title: string; all?: Action & { label: string } }>;
 
 export const Section = ({ title, all, children }: Props): ReactElement => (
   <View className="gap-2">
@@ -13,11 +13,11 @@ export const Section = ({ title, all, children }: Props): ReactElement => (
         {title}
       </Text>
       {all && (
-        <Touch {...all} className="flex-row items-center gap-1">
+        <Touch {...all} className="flex-row items-center justify-end gap-1">
           <Text size="caption" colour="brand" strong>
             {all.label}
           </Text>
-          <Icon name="chevron-right" size="small" colour="brand" />
+          {!!all.link && <Icon name="chevron-right" size="small" colour="brand" />}
         </Touch>
       )}
     </View>

@@ -1,3 +1,5 @@
+import { counted } from './numbers';
+
 export const alertTexts = {
   title: 'Alert',
   types: { outage: 'Outage', fault: 'Fault', disruption: 'Disruption', other: 'Other' },
@@ -6,16 +8,25 @@ export const alertTexts = {
   segmentsLabel: 'Which alerts',
   segments: { current: 'Current', resolved: 'Resolved' },
   noneResolved: 'No alerts were resolved in the last 30 days',
-  since: (when: string): string => `Since ${when}`,
+  since: (when: string): string => `since ${when}`,
   plannedFrom: (when: string): string => `Planned from ${when}`,
   expectedToEnd: (when: string): string => `expected to end ${when}`,
-  overdue: (when: string): string => `Was expected to end ${when}`,
+  overdue: (when: string): string => `was expected to end ${when}`,
   endUnknown: 'End time not known',
+  noEnd: 'end not known',
+  updated: (when: string): string => `updated ${when}`,
   resolved: (when: string): string => `Resolved ${when}`,
+  planned: 'Planned',
+  yourStreet: 'Your street',
+  andMorePlaces: (places: string, more: number): string => `${places} and ${counted(more, 'more place')}`,
+  among: (name: string): string => `${name}, in a wider area`,
+  latest: (when: string): string => `Latest · ${when}`,
+  isOver: 'This alert is over.',
+  original: 'The alert as published',
   latestNote: (when: string, note: string): string => `Update ${when}: ${note}`,
   announcement: (title: string, area: string): string => `Critical alert: ${title}, ${area}.`,
   currentCount: (count: number): string => `${count} current`,
-  facts: { area: 'Area', start: 'Start', end: 'Expected end' },
+  facts: { area: 'Area', start: 'Start', end: 'Expected end', resolved: 'Resolved' },
   timeline: 'Status history',
 };
 

@@ -11,9 +11,21 @@ export const dashboardTexts = {
     failed: 'Couldn’t check for alerts',
     emptyAsOf: (when: string): string => `No alerts as of ${when}`,
     incomplete: 'This list is incomplete: an alert could not be read. Update the app if this stays.',
+    heading: (count: number, critical: number): string => `${counted(count, 'alert')} · ${critical} critical`,
+    planned: 'Planned',
+    resolved: (count: number): string => `${count} resolved`,
+    marked: (count: number, mark: string): string => `${count} ${mark.toLowerCase()}`,
     showMore: (count: number): string => `Show ${count} more`,
     showFewer: 'Show fewer',
     notShown: (count: number): string => `${counted(count, 'more alert')} in the full list`,
+    dismiss: (count: number): string => (count === 1 ? 'Dismiss' : 'Dismiss all'),
+  },
+  invitations: {
+    notifications: {
+      title: 'Turn on alert notifications',
+      text: 'They are off, so a new alert shows only when you look.',
+    },
+    streets: { title: 'Add your street', text: 'Alerts that name it come first. It stays on this phone.' },
     dismiss: (title: string): string => `Dismiss: ${title}`,
   },
   events: {

@@ -6,7 +6,7 @@ export const streetTexts = {
     'Add where you live, work or have family. An alert that names one of these places is marked “Your street” and moves up. You still see every other alert.',
   privacy: 'They stay on this phone and are sent nowhere.',
   field: 'Street or district',
-  fieldHelp: 'Such as Mill Street or Old Town. Put commas between several.',
+  fieldHelp: 'Such as Mill Street or Old Town. Put several on separate lines.',
   add: 'Add',
   added: (names: string[]): string => `Added ${names.join(', ')}.`,
   remove: (name: string): string => `Remove ${name}`,

@@ -83,9 +83,20 @@ lateral (select case when n = 16 then date_trunc('day', now()) + interval '6 day
 
 delete from public.alert_status_changes;
 
-insert into public.alert_status_changes (alert_id, status, note, at)
-select pg_temp.storm_id(n), status::public.alert_status, note, pg_temp.storm_time(minutes)
-from storm_entries order by minutes;
+insert into public.alert_status_changes (alert_id, status, note, at, changes)
+select pg_temp.storm_id(n), status::public.alert_status, note, pg_temp.storm_time(minutes), coalesce(changes, '{}')
+from storm_entries left join (values
+  (1, -140, jsonb_build_object(
+    'severity', jsonb_build_object('from', 'warning', 'to', 'critical'),
+    'area', jsonb_build_object(
+      'from', 'Mill Lane, Weir Street 1–47, Tanners Row, Ferry Road',
+      'to', (select area from public.alerts where id = pg_temp.storm_id(1))))),
+  (2, -85, jsonb_build_object('area', jsonb_build_object('from', 'Eastfield', 'to', 'Eastfield, Station Quarter'))),
+  (2, -25, jsonb_build_object(
+    'severity', jsonb_build_object('from', 'warning', 'to', 'critical'),
+    'expected_end_at', jsonb_build_object('from', pg_temp.storm_time(30), 'to', pg_temp.storm_time(210))))
+) change (n, minutes, changes) using (n, minutes)
+order by minutes;
 
 drop table storm_entries;
 drop function pg_temp.storm_id, pg_temp.storm_time;

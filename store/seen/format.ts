@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type { AllClear } from '@/lib/rules/alerts/allClear';
 import { markedKinds, type MarkedKind, type Reading } from '@/lib/rules/marks';
 import type { StoredFormat } from '../core/storedFormat';
 
@@ -10,9 +9,12 @@ export type SeenState = {
   shownAlerts: string[];
   /** Critical alerts that she has been told of. */
   announcedAlerts: string[];
-  allClears: Record<string, AllClear>;
-  dismissedInvitations: string[];
+  /** When she first saw each alert as resolved, oldest first. */
+  allClearsSeenAt: Record<string, number>;
 };
+
+/** As if seen long ago. */
+export const DISMISSED = 0;
 
 const unread: Reading = { since: null, opened: {} };
 
@@ -20,8 +22,7 @@ export const nothingSeen: SeenState = {
   readings: { alerts: unread, events: unread, news: unread, surveys: unread, reports: unread },
   shownAlerts: [],
   announcedAlerts: [],
-  allClears: {},
-  dismissedInvitations: [],
+  allClearsSeenAt: {},
 };
 
 type FirstVersion = Reading & Pick<SeenState, 'shownAlerts' | 'announcedAlerts'>;
@@ -33,8 +34,8 @@ const fromFirstVersion = ({ since, opened, shownAlerts, announcedAlerts }: First
   readings: { ...nothingSeen.readings, alerts: { since, opened }, news: { since, opened } },
   shownAlerts,
   announcedAlerts,
-  allClears: Object.fromEntries(
-    announcedAlerts.filter((id) => !shownAlerts.includes(id)).map((id) => [id, { seenAt: 0, isDismissed: true }]),
+  allClearsSeenAt: Object.fromEntries(
+    announcedAlerts.filter((id) => !shownAlerts.includes(id)).map((id) => [id, DISMISSED]),
   ),
 });
 
@@ -47,8 +48,7 @@ export const seenFormat: StoredFormat<SeenState> = {
     readings: v.object(v.entriesFromList(markedKinds, reading)),
     shownAlerts: v.array(v.string()),
     announcedAlerts: v.array(v.string()),
-    allClears: v.record(v.string(), v.object({ seenAt: v.number(), isDismissed: v.boolean() })),
-    dismissedInvitations: v.array(v.string()),
+    allClearsSeenAt: v.record(v.string(), v.number()),
   }),
   migrations: { 2: fromFirstVersion },
 };

@@ -1,11 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { afterOpening, markedKinds, type Revision } from '@/lib/rules/marks';
-import { nothingSeen, seenFormat } from './format';
+import { DISMISSED, nothingSeen, seenFormat } from './format';
 
-const ALERTS_REMEMBERED = 2000;
+const ALERTS_REMEMBERED = 1000;
 
 const remembering = (known: string[], ids: string[]): string[] =>
   [...new Set([...ids, ...known])].slice(0, ALERTS_REMEMBERED);
+
+const stamping = (known: Record<string, number>, ids: string[], time: number): Record<string, number> =>
+  Object.fromEntries([...Object.entries(known), ...ids.map((id) => [id, time])].slice(-ALERTS_REMEMBERED));
 
 const seenSlice = createSlice({
   name: 'seen',
@@ -26,13 +29,16 @@ const seenSlice = createSlice({
     alertsAnnounced(state, { payload: ids }: PayloadAction<string[]>) {
       state.announcedAlerts = remembering(state.announcedAlerts, ids);
     },
-    resolvedAlertDismissed(state, { payload: dismissedId }: PayloadAction<string>) {
-      state.shownAlerts = state.shownAlerts.filter((id) => id !== dismissedId);
+    allClearsSeen(state, { payload: { ids, now } }: PayloadAction<{ ids: string[]; now: number }>) {
+      state.allClearsSeenAt = stamping(state.allClearsSeenAt, ids, now);
+    },
+    allClearsDismissed(state, { payload: ids }: PayloadAction<string[]>) {
+      state.allClearsSeenAt = stamping(state.allClearsSeenAt, ids, DISMISSED);
     },
   },
 });
 
-export const { firstContentArrived, itemOpened, alertsShown, alertsAnnounced, resolvedAlertDismissed } =
+export const { firstContentArrived, itemOpened, alertsShown, alertsAnnounced, allClearsSeen, allClearsDismissed } =
   seenSlice.actions;
 
 export const seenSlices = { seen: { ...seenSlice, format: seenFormat } };

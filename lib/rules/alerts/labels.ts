@@ -1,36 +1,88 @@
+import { MINUTE } from '@/constants/durations';
 import { alertTexts } from '@/constants/texts/alerts';
 import { commonTexts } from '@/constants/texts/common';
 import type { Mark } from '../marks';
-import { dotted, spoken } from '../phrases';
-import { momentLabel } from '../timeLabels';
-import type { Alert } from './alert';
+import { capitalised, dotted, spoken } from '../phrases';
+import { momentLabel, rangeLabel } from '../timeLabels';
+import type { AlertSummary } from './alert';
+import { areaLabels, type AreaLabels } from './area';
 import { isPlanned } from './ranking';
 
+export type Note = { when: string; text: string; isLastUpdate: boolean };
+
+/** All that an alert's row, card or detail says at one moment. */
+export type AlertLabels = {
+  area: AreaLabels;
+  isPlanned: boolean;
+  /** "since 20:05", "Fri 08:00–16:00" or "resolved 06:40". */
+  start: string;
+  /** Null when it is not known, has been said with the start, or no longer matters. */
+  end: string | null;
+  /** Null when nothing has changed since it was published. */
+  updated: string | null;
+  note: Note | null;
+  mark: Mark | null;
+};
+
 /** Only an editor ends an alert: past its expected end it is overdue, not over. */
-export function alertTiming(alert: Alert, now: number): string {
-  const { startsAt, expectedEndAt, resolvedAt } = alert;
-  if (resolvedAt !== null) return alertTexts.resolved(momentLabel(resolvedAt, now));
-  const end = expectedEndAt !== null && momentLabel(expectedEndAt, now);
+function span(alert: AlertSummary, now: number): Pick<AlertLabels, 'start' | 'end'> {
+  const { startsAt, expectedEndAt: endsAt, resolvedAt } = alert;
+  if (resolvedAt !== null) return { start: alertTexts.resolved(momentLabel(resolvedAt, now)), end: null };
   if (isPlanned(alert, now)) {
-    return dotted(alertTexts.plannedFrom(momentLabel(startsAt, now)), end && alertTexts.expectedToEnd(end));
+    const start =
+      endsAt === null ? alertTexts.plannedFrom(momentLabel(startsAt, now)) : rangeLabel(startsAt, endsAt, now);
+    return { start, end: null };
   }
-  if (!end) return alertTexts.endUnknown;
-  if (expectedEndAt < now) return alertTexts.overdue(end);
-  return dotted(alertTexts.since(momentLabel(startsAt, now)), alertTexts.expectedToEnd(end));
+  const start = alertTexts.since(momentLabel(startsAt, now));
+  if (endsAt === null) return { start, end: null };
+  return { start, end: (endsAt < now ? alertTexts.overdue : alertTexts.expectedToEnd)(momentLabel(endsAt, now)) };
 }
 
-export function latestNote(alert: Alert, now: number): { when: string; text: string } | null {
-  const entry = alert.timeline.findLast(({ note }) => note);
-  return entry?.note ? { when: momentLabel(entry.at, now), text: entry.note } : null;
+function noteOf({ latestNote, status, updatedAt }: AlertSummary, now: number): Note | null {
+  // Once it is over, an earlier "leave now" must not read as its last word.
+  if (!latestNote || (status === 'resolved' && latestNote.status !== 'resolved')) return null;
+  const when = capitalised(momentLabel(latestNote.at, now));
+  return { when, text: latestNote.text, isLastUpdate: updatedAt - latestNote.at < MINUTE };
 }
 
-export const spokenAlert = (alert: Alert, timing: string, mark: Mark | null): string =>
+export function alertLabels(alert: AlertSummary, streets: string[], mark: Mark | null, now: number): AlertLabels {
+  const wasUpdated = alert.status !== 'resolved' && alert.updatedAt > alert.publishedAt;
+  return {
+    ...span(alert, now),
+    area: areaLabels(alert.area, streets),
+    isPlanned: isPlanned(alert, now),
+    updated: wasUpdated ? alertTexts.updated(momentLabel(alert.updatedAt, now)) : null,
+    note: noteOf(alert, now),
+    mark,
+  };
+}
+
+/** "Since 21:40 · end not known · updated 22:25" */
+export function fullTiming({ status }: AlertSummary, labels: AlertLabels): string {
+  const isOpenEnded = status !== 'resolved' && !labels.isPlanned;
+  return capitalised(dotted(labels.start, labels.end ?? (isOpenEnded && alertTexts.noEnd), labels.updated));
+}
+
+/** Kept to a line where it can be: the note under it has its own time. */
+export function cardTiming(alert: AlertSummary, labels: AlertLabels): string {
+  const { start, end, updated, note } = labels;
+  if (updated === null) return fullTiming(alert, labels);
+  return capitalised(dotted(start, end, !(end && note?.isLastUpdate) && updated));
+}
+
+/** A clipped note spends none of its lines on line breaks. */
+export const onOneLine = (text: string): string => text.replace(/\s+/g, ' ');
+
+/** Has the whole area and the whole note, which the screen clips. */
+export const spokenAlert = (alert: AlertSummary, labels: AlertLabels): string =>
   spoken(
-    mark && commonTexts.marks[mark],
+    labels.mark && commonTexts.marks[labels.mark],
     alertTexts.severities[alert.severity],
+    labels.area.own && alertTexts.yourStreet,
     alert.title,
-    alert.area,
-    timing,
+    labels.area.whole,
+    fullTiming(alert, labels),
     alertTexts.types[alert.type],
-    alert.status !== 'resolved' && alertTexts.statuses[alert.status],
+    alert.status !== 'resolved' && (labels.isPlanned ? alertTexts.planned : alertTexts.statuses[alert.status]),
+    labels.note && alertTexts.latestNote(labels.note.when, labels.note.text),
   );

@@ -1,32 +1,69 @@
 import { DAY } from '@/constants/durations';
-import { latestFirst } from '../listing';
-import { severities, type Alert, type AlertSummary } from './alert';
+import { byId } from '../listing';
+import { namesOwnStreet } from '../streets/matching';
+import { severities, type AlertSummary } from './alert';
 
-const OTHERS_SHOWN = 3;
+const LIVE_SHOWN = 3;
+const PLANNED_SHOWN = 1;
 
-export const mostSevereFirst = (first: Alert, second: Alert): number =>
-  severities.indexOf(second.severity) - severities.indexOf(first.severity);
+export type Ranked = { alert: AlertSummary; isOwn: boolean };
 
-export const newestFirst = latestFirst<Alert>((alert) => alert.startsAt);
+/** Rows in their order. Those that are not `isFolded` show from the start. */
+export type FoldedRow = { alert: AlertSummary; isFolded: boolean };
 
-export const isPlanned = (alert: Alert, now: number): boolean => alert.startsAt > now;
-
-/** By severity, then begun before planned, then the newest begun or the soonest planned. */
-export const rankAlerts = (alerts: Alert[], now: number): Alert[] =>
-  [...alerts].sort(
-    (first, second) =>
-      mostSevereFirst(first, second) ||
-      Number(isPlanned(first, now)) - Number(isPlanned(second, now)) ||
-      (isPlanned(first, now) ? newestFirst(second, first) : newestFirst(first, second)),
-  );
-
-/** A critical alert is never folded away. */
-export function foldAlerts(ranked: Alert[]): { critical: Alert[]; others: Alert[]; folded: Alert[] } {
-  const critical = ranked.filter((alert) => alert.severity === 'critical');
-  const rest = ranked.slice(critical.length);
-  return { critical, others: rest.slice(0, OTHERS_SHOWN), folded: rest.slice(OTHERS_SHOWN) };
-}
+export const isPlanned = ({ status, startsAt }: AlertSummary, now: number): boolean =>
+  status !== 'resolved' && startsAt > now;
 
 /** A planned critical alert counts as live from a day before it starts. */
 export const isUrgent = ({ severity, status, startsAt }: AlertSummary, now: number): boolean =>
   severity === 'critical' && status !== 'resolved' && startsAt <= now + DAY;
+
+const isLive = (alert: AlertSummary, now: number): boolean => !isPlanned(alert, now) || isUrgent(alert, now);
+
+export const withOwnStreets = (alerts: AlertSummary[], streets: string[]): Ranked[] =>
+  alerts.map((alert) => ({ alert, isOwn: streets.length > 0 && namesOwnStreet(alert.area, streets) }));
+
+/** By severity, and within it her own streets first. */
+export const mostImportantFirst = (first: Ranked, second: Ranked): number =>
+  severities.indexOf(second.alert.severity) - severities.indexOf(first.alert.severity) ||
+  Number(second.isOwn) - Number(first.isOwn);
+
+function byTime(first: AlertSummary, second: AlertSummary, now: number): number {
+  const isFirstPlanned = isPlanned(first, now);
+  if (isFirstPlanned !== isPlanned(second, now)) return isFirstPlanned ? 1 : -1;
+  return isFirstPlanned ? first.startsAt - second.startsAt : second.updatedAt - first.updatedAt;
+}
+
+const ranked = (alerts: AlertSummary[], streets: string[], now: number): Ranked[] =>
+  withOwnStreets(alerts, streets).sort(
+    (first, second) =>
+      Number(isLive(second.alert, now)) - Number(isLive(first.alert, now)) ||
+      mostImportantFirst(first, second) ||
+      byTime(first.alert, second.alert, now) ||
+      byId(first.alert, second.alert),
+  );
+
+/** Live before planned, then by importance, then the latest activity or the soonest start. */
+export const rankAlerts = (current: AlertSummary[], streets: string[], now: number): AlertSummary[] =>
+  ranked(current, streets, now).map(({ alert }) => alert);
+
+// Critical and own-street alerts show on top of the allowance, so a street never pushes another alert out.
+function fold(group: Ranked[], allowance: number): FoldedRow[] {
+  const foldable = group.filter(({ alert, isOwn }) => !isOwn && alert.severity !== 'critical');
+  const folded = new Set(foldable.slice(allowance));
+  return group.map((row) => ({ alert: row.alert, isFolded: folded.has(row) }));
+}
+
+export type Arrangement = { urgent: AlertSummary[]; live: FoldedRow[]; planned: FoldedRow[] };
+
+/** The current alerts as the dashboard groups them. */
+export function arrangeAlerts(current: AlertSummary[], streets: string[], now: number): Arrangement {
+  const all = ranked(current, streets, now);
+  const lesser = all.filter(({ alert }) => isLive(alert, now) && !isUrgent(alert, now));
+  const planned = all.filter(({ alert }) => !isLive(alert, now));
+  return {
+    urgent: all.map(({ alert }) => alert).filter((alert) => isUrgent(alert, now)),
+    live: fold(lesser, LIVE_SHOWN),
+    planned: fold(planned, PLANNED_SHOWN),
+  };
+}

@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { alertTexts } from '@/constants/texts/alerts';
+import { useAppStore } from '@/hooks/useStore';
+import { announce } from '@/lib/device/announce';
+import type { AlertSummary } from '@/lib/rules/alerts/alert';
+import { areaLabels } from '@/lib/rules/alerts/area';
+import { selectNow } from '@/store/core/clock';
+import { watch } from '@/store/core/watch';
+import { selectAllClears, selectArrangedAlerts } from '@/store/dashboard/alertGroups';
+import { alertsAnnounced, alertsShown, allClearsSeen } from '@/store/seen/slice';
+import { selectStreets } from '@/store/streets/slice';
+import type { Thunk } from '@/store/types';
+
+const idsOf = (alerts: AlertSummary[]): string[] => alerts.map(({ id }) => id);
+
+const rememberShown: Thunk = (dispatch, getState) => {
+  const state = getState();
+  const { shownAlerts, allClearsSeenAt } = state.seen;
+  const { urgent, live, planned } = selectArrangedAlerts(state);
+  const current = idsOf([...urgent, ...[...live, ...planned].map(({ alert }) => alert)]);
+  const unseen = current.filter((id) => !shownAlerts.includes(id));
+  const over = idsOf(selectAllClears(state).map(({ alert }) => alert)).filter((id) => !(id in allClearsSeenAt));
+  if (unseen.length > 0) dispatch(alertsShown(unseen));
+  if (over.length > 0) dispatch(allClearsSeen({ ids: over, now: selectNow(state) }));
+};
+
+const announceUrgent: Thunk = (dispatch, getState) => {
+  const state = getState();
+  const unheard = selectArrangedAlerts(state).urgent.filter(({ id }) => !state.seen.announcedAlerts.includes(id));
+  if (unheard.length === 0) return;
+  dispatch(alertsAnnounced(idsOf(unheard)));
+  const sentenceOf = ({ title, area }: AlertSummary): string =>
+    alertTexts.announcement(title, areaLabels(area, selectStreets(state)).short);
+  announce(unheard.map(sentenceOf).join(' '));
+};
+
+/**
+ * While the dashboard is in view, remembers what it shows. At its top, reads each critical alert out once;
+ * anywhere else a banner does that. It watches the store itself, so nothing is drawn again for it.
+ */
+export function useSeenAlerts(isInView: boolean, isAtTop: boolean): void {
+  const store = useAppStore();
+  useEffect(() => {
+    if (!isInView) return;
+    function look(): void {
+      if (!store.getState().appState.isInForeground) return;
+      store.dispatch(rememberShown);
+      if (isAtTop) store.dispatch(announceUrgent);
+    }
+    look();
+    return watch(store, selectArrangedAlerts, look);
+  }, [store, isInView, isAtTop]);
+}
