@@ -13,12 +13,12 @@ export function useSignInOnTheWay(link: string, onSignedIn: () => unknown): () =
   const dispatch = useAppDispatch();
   const openLink = useOpenLink();
   const isFocused = useIsFocused();
-  const isDue = useAppSelector(({ account, signInStep }) => account.user !== null && signInStep.waitingForm === link);
+  const isDue = useAppSelector(({ account, signInStep }) => account.user !== null && signInStep.resumedForm === link);
   const resume = useEffectEvent(onSignedIn);
 
   useEffect(() => {
     if (!isDue || !isFocused) return;
-    dispatch(signInStepChanged({ waitingForm: null }));
+    dispatch(signInStepChanged({ resumedForm: null }));
     resume();
   }, [dispatch, isDue, isFocused]);
 

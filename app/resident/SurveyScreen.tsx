@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { SurveyDetail } from '@/components/surveys/SurveyDetail';
 import { LoadState } from '@/components/ui/LoadState';
 import { surveyTexts } from '@/constants/texts/surveys';
@@ -9,12 +9,16 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function SurveyScreen({ id }: ScreenProps<'survey'>): ReactElement {
   const state = useItem(surveySource, id);
+  // A survey that closes is read again. Its form stays up meanwhile.
+  const [lastShown, setLastShown] = useState(state.item);
+  if (state.item && state.item !== lastShown) setLastShown(state.item);
+  const survey = state.isGone ? undefined : lastShown;
   return (
     <FormScreen title={surveyTexts.title} onRefresh={state.refresh}>
       {(close) => (
         <>
-          <LoadState of={state} />
-          {state.item && <SurveyDetail survey={state.item} onDone={close} />}
+          {(state.item || !survey) && <LoadState of={state} />}
+          {survey && <SurveyDetail survey={survey} onDone={close} />}
         </>
       )}
     </FormScreen>

@@ -5,12 +5,14 @@ import { accountTexts } from '@/constants/texts/account';
 import { commonTexts } from '@/constants/texts/common';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useShowToast } from '@/hooks/useShowToast';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { sendCode } from '@/lib/queries/account';
 import { codeSchema, emailSchema } from '@/lib/rules/account/signIn';
 import { signIn } from '@/store/account/actions';
+import { signInStepChanged } from '@/store/account/signInStep';
 import { FormEnd } from '../form/FormEnd';
 import { TextField } from '../form/TextField';
+import { PrivacyLink } from '../pages/PrivacyLink';
 import { Button } from '../ui/Button';
 import { Headline } from '../ui/Headline';
 
@@ -51,9 +53,24 @@ function CodeStep({
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const form = useCheckedForm(v.object({ code: codeSchema }), { defaultValues: { code: '' } });
-  const verify = (): Promise<void> => form.submit(({ code }) => dispatch(signIn(email, code)).then(onSignedIn));
-  const resend = (): Promise<void> =>
-    form.attempt(() => sendCode(email).then(() => showToast(accountTexts.resent, 'good')));
+  const [lastPressed, setLastPressed] = useState<string>();
+  const labelOf = (label: string): string => (label === lastPressed ? orRetry(label, form.formState.errors) : label);
+
+  function verify(): Promise<void> {
+    setLastPressed(accountTexts.signIn);
+    return form.submit(({ code }) => dispatch(signIn(email, code)).then(onSignedIn));
+  }
+
+  function resend(): Promise<void> {
+    setLastPressed(accountTexts.resend);
+    return form.attempt(async () => {
+      await sendCode(email);
+      // The step is kept for as long as the newest code is good.
+      dispatch(signInStepChanged({ email, isCodeSent: true }));
+      showToast(accountTexts.resent, 'good');
+    });
+  }
+
   return (
     <FormProvider {...form}>
       <Headline title={accountTexts.heading} text={accountTexts.codeSent(email)} />
@@ -66,8 +83,8 @@ function CodeStep({
         onSubmitEditing={verify}
       />
       <FormEnd>
-        <Button icon="log-in" label={orRetry(accountTexts.signIn, form.formState.errors)} onPress={verify} />
-        <Button look="outline" label={accountTexts.resend} onPress={resend} />
+        <Button icon="log-in" label={labelOf(accountTexts.signIn)} onPress={verify} />
+        <Button look="outline" label={labelOf(accountTexts.resend)} onPress={resend} />
         <Button look="outline" label={accountTexts.otherAddress} onPress={onBack} />
       </FormEnd>
     </FormProvider>
@@ -75,10 +92,23 @@ function CodeStep({
 }
 
 export function SignInForm({ onSignedIn }: { onSignedIn: () => void }): ReactElement {
-  const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
-  return isSent ? (
-    <CodeStep email={email} onSignedIn={onSignedIn} onBack={() => setStep({ email, isSent: false })} />
-  ) : (
-    <EmailStep lastUsed={email} onSent={(address) => setStep({ email: address, isSent: true })} />
+  const dispatch = useAppDispatch();
+  const { email, isCodeSent } = useAppSelector((state) => state.signInStep);
+  return (
+    <>
+      {isCodeSent ? (
+        <CodeStep
+          email={email}
+          onSignedIn={onSignedIn}
+          onBack={() => void dispatch(signInStepChanged({ email, isCodeSent: false }))}
+        />
+      ) : (
+        <EmailStep
+          lastUsed={email}
+          onSent={(address) => dispatch(signInStepChanged({ email: address, isCodeSent: true }))}
+        />
+      )}
+      <PrivacyLink />
+    </>
   );
 }

@@ -5,10 +5,16 @@ import { useIsLocked } from '@/hooks/useFormScreen';
 import { fonts } from '@/lib/device/fonts';
 import { Field } from '../ui/Field';
 
-type Props = TextInputProps & { name: string; label: string; help?: string };
+type Props = TextInputProps & {
+  name: string;
+  label: string;
+  help?: string;
+  /** A multiline field starts one line high. */
+  startsShort?: boolean;
+};
 
 /** No maxLength, which would cut pasted text silently. A list is edited as one entry on each line. */
-export function TextField({ name, label, help, ...input }: Props): ReactElement {
+export function TextField({ name, label, help, startsShort, ...input }: Props): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -27,9 +33,11 @@ export function TextField({ name, label, help, ...input }: Props): ReactElement 
         value={isList ? value.join('\n') : value}
         onChangeText={(text) => onChange(isList ? text.split(/\r\n?|[\n\u2028]/) : text)}
         onBlur={onBlur}
+        // It grows with its text, so it is the page that scrolls.
+        scrollEnabled={!input.multiline}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         style={fonts.regular}
-        className={`rounded-tile border bg-field p-3 text-body text-ink ${error ? 'border-critical' : 'border-line'} ${input.multiline ? 'max-h-[320px] min-h-32' : 'min-h-12'}`}
+        className={`rounded-tile border bg-field p-3 text-body text-ink ${error ? 'border-critical' : 'border-line'} ${input.multiline && !startsShort ? 'min-h-32' : 'min-h-12'} ${input.multiline ? 'web:[field-sizing:content]' : ''}`}
       />
     </Field>
   );

@@ -4,13 +4,13 @@ import { useClock } from '@/hooks/useClock';
 import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
 import { resultsSummary } from '@/lib/rules/surveys/results';
-import { isOpen, type Survey } from '@/lib/rules/surveys/survey';
+import { isOpen, type SurveySummary } from '@/lib/rules/surveys/survey';
 import { itemRead } from '@/store/core/collections/items';
 import { resultsSource } from '@/store/surveys/sources';
 import { SurveyCard } from './SurveyCard';
 
 /** A closed survey's totals no longer change, so they are fetched once, and never hold up the list. */
-export function ListedSurvey({ survey }: { survey: Survey }): ReactElement {
+export function ListedSurvey({ survey }: { survey: SurveySummary }): ReactElement {
   const isClosed = !useClock((now) => isOpen(survey, now));
   const results = useAppSelector((state) => state.results.items[survey.id]);
   const checkedAt = useAppSelector((state) => state.surveys.checkedAt[survey.id]);

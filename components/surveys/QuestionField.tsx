@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { surveyTexts } from '@/constants/texts/surveys';
+import { useIsLocked } from '@/hooks/useFormScreen';
 import { dotted } from '@/lib/rules/phrases';
 import { SCALE, type Answers } from '@/lib/rules/surveys/answers';
 import type { Question } from '@/lib/rules/surveys/survey';
@@ -11,7 +12,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
-type Props = { question: Question; isReadOnly: boolean };
+type Props = { question: Question; isReadOnly?: boolean };
 
 const icons = { radio: ['circle', 'check-circle'], checkbox: ['square', 'check-square'] } as const;
 
@@ -20,6 +21,7 @@ const helpFor = ({ type, required }: Question): string =>
 
 function ChoiceQuestion({ question, isReadOnly }: Props): ReactElement {
   const { field, fieldState } = useController<Answers>({ name: question.id });
+  const isLocked = useIsLocked();
   const isScale = question.type === 'scale';
   const role = question.type === 'multi' ? 'checkbox' : 'radio';
   const isChosen = (option: string | number): boolean => [field.value].flat().includes(option);
@@ -43,7 +45,7 @@ function ChoiceQuestion({ question, isReadOnly }: Props): ReactElement {
             role={role}
             aria-checked={isChosen(option)}
             label={String(option)}
-            disabled={isReadOnly}
+            disabled={isReadOnly || isLocked}
             onPress={() => choose(option)}
             className={`items-center rounded-button border py-3 ${isScale ? 'flex-1 gap-1' : 'flex-row gap-3 px-3'} ${isChosen(option) ? 'border-brand bg-brand-wash' : 'border-line bg-field'}`}
           >

@@ -1,21 +1,25 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { links } from '@/constants/links';
+import { commonTexts } from '@/constants/texts/common';
 import { surveyTexts } from '@/constants/texts/surveys';
 import { useClock } from '@/hooks/useClock';
 import { useIsLargeText } from '@/hooks/useLayout';
+import { useMark } from '@/hooks/useMark';
 import { useAppSelector } from '@/hooks/useStore';
 import { spoken } from '@/lib/rules/phrases';
+import { surveyRevision } from '@/lib/rules/revisions';
 import { surveyCaption, surveyDeadline } from '@/lib/rules/surveys/labels';
-import { isOpen, type Survey } from '@/lib/rules/surveys/survey';
+import { isOpen, type SurveySummary } from '@/lib/rules/surveys/survey';
 import { Caption } from '../ui/Caption';
 import { IconLine } from '../ui/IconLine';
+import { MarkDot } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { Tile } from '../ui/Tile';
 import { washes } from '../ui/tones';
 import { Touch } from '../ui/Touch';
 
-type Props = { survey: Survey; summary?: string };
+type Props = { survey: SurveySummary; summary?: string };
 
 export const SurveyCard = memo(function SurveyCard({ survey, summary }: Props): ReactElement {
   const hasResponded = useAppSelector((state) => state.account.user !== null && survey.id in state.responses.items);
@@ -23,12 +27,15 @@ export const SurveyCard = memo(function SurveyCard({ survey, summary }: Props): 
     deadline: surveyDeadline(survey, now),
     isStillOpen: isOpen(survey, now),
   }));
+  const unseen = useMark(surveyRevision(survey));
+  const mark = isStillOpen ? unseen : null;
   const tone = isStillOpen ? 'good' : 'muted';
   const canTakePart = isStillOpen && !hasResponded;
   return (
     <Touch
       link={links.survey(survey.id)}
       label={spoken(
+        mark && commonTexts.marks[mark],
         survey.title,
         surveyCaption(survey),
         deadline,
@@ -42,6 +49,7 @@ export const SurveyCard = memo(function SurveyCard({ survey, summary }: Props): 
         <View className="flex-row items-center gap-3">
           {!useIsLargeText() && <Tile icon="bar-chart-2" fill={tone} />}
           <View className="flex-1 gap-0.5">
+            {mark && <MarkDot mark={mark} />}
             <Text strong>{survey.title}</Text>
             <Caption text={surveyCaption(survey)} />
           </View>

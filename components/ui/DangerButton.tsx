@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShowToast } from '@/hooks/useShowToast';
 import { logError } from '@/lib/device/log';
-import { failureText } from '@/lib/rules/failureText';
+import { actionFailureText } from '@/lib/rules/failureText';
 import { Button } from './Button';
 import { useDialog } from './Dialog';
 import type { IconName } from './Icon';
@@ -26,7 +26,7 @@ export function DangerButton({ label, question, onConfirm, doneText, icon = 'tra
       if (doneText) showToast(doneText, 'good');
     } catch (error) {
       logError(label.toLowerCase(), error);
-      showToast(failureText(error), 'warning');
+      showToast(actionFailureText(error), 'warning');
     }
   }
 

@@ -40,7 +40,7 @@ export const accountTexts = {
   deletion: {
     title: 'Delete your account?',
     message:
-      'Your reports and their photos are deleted with it. Your survey answers still count, without any link to you. This cannot be undone.',
+      'Your reports and their photos are deleted with it. Your survey answers still count, without any link to you. Until a survey that you answered closes, the town keeps a scrambled form of your e-mail address, apart from your answers, so that nobody can answer twice. This cannot be undone.',
     action: 'Delete for good',
   },
   deleted: 'Your account has been deleted.',

@@ -22,6 +22,14 @@ export const formTexts = {
     app: 'This app ran into a problem. Nothing you entered is lost: try again.',
     refused: 'The town’s server did not accept this. Check what you entered.',
   },
+  /** The same for an action such as a deletion, in which nothing was entered. */
+  actionFailures: {
+    unreachable:
+      'Couldn’t reach the town’s server, so this may not have been done. Check your connection and try again.',
+    server: 'The town’s server has a problem, so this was not done. Try again in a moment.',
+    app: 'This app ran into a problem, so this was not done. Try again.',
+    refused: 'The town’s server did not allow this.',
+  },
   /** By the reason that the database, or the phone, gives. */
   refusals: {
     not_allowed: 'Your account is not allowed to do this.',
@@ -47,6 +55,10 @@ export const formTexts = {
     outbox_full: 'Too many reports are waiting on this phone. Send or discard some first.',
     wrong_code: 'That code is wrong or has expired. Check it, or send a new code.',
     bad_address: 'The town’s server cannot send to that address. Check it.',
+    mail_limit: 'The town’s server has sent all the e-mails that it may this hour. Try again in an hour.',
+    session_not_stored: 'Your phone has no space to keep you signed in. Free some space, then send a new code.',
+    session_ended: 'Your session has ended, so this was not done. Sign in, then try again.',
+    responded_before: `${surveyTexts.alreadyResponded} The answers from your deleted account still count.`,
     too_soon: 'Too many tries. Wait a minute and try again.',
   },
 };

@@ -12,12 +12,15 @@ export const surveyTexts = {
   responded: 'You have responded',
   alreadyResponded: 'You have already responded.',
   closed: 'This survey has closed.',
+  earlierAnswers: 'Below are the answers that you sent. Only those count.',
+  notSent: 'What you entered is still below, but can no longer be sent.',
   required: 'Required',
   hints: { single: 'Choose one', multi: 'Choose any', scale: '1 is lowest, 5 is highest', text: 'In your own words' },
   answerNeeded: 'Answer this question.',
   nothingAnswered: 'Answer at least one question.',
   submit: 'Submit',
   signInNote: 'You will be asked to sign in first. Your answers are kept.',
+  pressSubmit: 'You are signed in. Press Submit to send your answers.',
   thanks: 'Thank you',
   thanksHelp: 'Your response has been counted.',
   done: 'Done',
@@ -26,5 +29,6 @@ export const surveyTexts = {
   responses: (count: number): string => counted(count, 'response'),
   answers: (count: number): string => counted(count, 'answer'),
   share: (percent: number, count: number): string => `${percent}% (${grouped(count)})`,
-  mostChosen: (options: string[], share: string): string => `Most chosen: ${options.join(', ')} · ${share}`,
+  mostChosen: (question: string, options: string[], share: string): string =>
+    `Most chosen for “${question}”: ${options.join(', ')} · ${share}`,
 };

@@ -1,7 +1,7 @@
 import type { AuthError } from '@supabase/supabase-js';
 import * as v from 'valibot';
 import { userSchema, type User } from '@/lib/rules/account/user';
-import { Failure } from '@/lib/rules/failure';
+import { asFailure, Failure } from '@/lib/rules/failure';
 import { withTimeout } from './clients/timeout';
 import { callFunction } from './clients/functions';
 import { queryAs } from './clients/privateClient';
@@ -11,7 +11,10 @@ function authFailure(cause: AuthError, refusal: string): Failure {
   const { status } = cause;
   if (!status) return new Failure('unreachable', { cause });
   if (status >= 500) return new Failure('server', { cause });
-  return new Failure('refused', { reason: status === 429 ? 'too_soon' : refusal, cause });
+  if (status !== 429) return new Failure('refused', { reason: refusal, cause });
+  // Auth gives this code both for the project's hourly limit and for one address's wait, which names its seconds.
+  const isMailLimit = cause.code === 'over_email_send_rate_limit' && !/\d+ seconds?/.test(cause.message);
+  return new Failure('refused', { reason: isMailLimit ? 'mail_limit' : 'too_soon', cause });
 }
 
 export async function sendCode(email: string): Promise<void> {
@@ -33,4 +36,8 @@ export const fetchUser = (userId: string): Promise<User[]> =>
     client.from('users').select('id, email, role, department_id').eq('id', userId),
   );
 
-export const requestAccountDeletion = (userId: string): Promise<void> => callFunction('delete-account', userId);
+export function requestAccountDeletion(userId: string): Promise<void> {
+  const request = (): Promise<void> => callFunction('delete-account', userId);
+  // After a rejected token, a second call either renews the session or finds that it has ended.
+  return request().catch((error) => (asFailure(error).kind === 'noSession' ? request() : Promise.reject(error)));
+}

@@ -42,9 +42,10 @@ const forgetUser =
   (ended?: EndedSession): Thunk<Promise<void>> =>
   async (dispatch, _getState, { saveNow }) => {
     await endSession();
+    dispatch(privateDataWiped());
+    dispatch(signInStepChanged({ resumedForm: null }));
     dispatch(ended ? sessionEnded(ended) : userChanged(null));
     if (ended?.reason === 'deleted') dispatch(accountDeleted(ended.userId));
-    dispatch(privateDataWiped());
     // A reply to a report may still be in the notification tray.
     await Promise.all([saveNow(), clearBanners()]);
   };
@@ -75,7 +76,9 @@ export const loseSession =
     await allRestored();
     const { user, deletion } = getState().account;
     if (user?.id !== userId) return;
-    if (deletion) return dispatch(forgetAccount(userId));
+    if (deletion && reason === 'deleted') return dispatch(forgetAccount(userId));
+    // Without a session there is no telling whether the deletion went through. This phone does its part.
+    if (deletion) dispatch(accountDeleted(userId));
     await dispatch(
       forgetUser(
         reason === 'expired'

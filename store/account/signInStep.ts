@@ -12,12 +12,14 @@ const schema = v.object({
   isCodeSent: v.boolean(),
   /** The link of the form whose Submit led to the sign-in. */
   waitingForm: v.nullable(v.string()),
+  /** The same, from the sign-in until she is back on that form. */
+  resumedForm: v.nullable(v.string()),
   changedAt: v.number(),
 });
 
 type SignInStep = v.InferOutput<typeof schema>;
 
-const initialState: SignInStep = { email: '', isCodeSent: false, waitingForm: null, changedAt: 0 };
+const initialState: SignInStep = { email: '', isCodeSent: false, waitingForm: null, resumedForm: null, changedAt: 0 };
 
 const unlessStale = (step: SignInStep, now: number): SignInStep =>
   now - step.changedAt < KEPT_FOR ? step : initialState;

@@ -1,16 +1,28 @@
 import { openApp, pass, reopenApp } from '../support/app';
-import { addSurvey, inDays, respond, setStatus } from '../support/content';
+import { addSurvey, inDays, inHours, respond, setStatus } from '../support/content';
 import { faults, network } from '../support/network';
 import { phone } from '../support/phone';
-import { openAppAs, openTab, refresh, see, seeLabel, seeListed, tap, type, typed } from '../support/resident';
+import {
+  labels,
+  openAppAs,
+  openTab,
+  refresh,
+  see,
+  seeDashboard,
+  seeLabel,
+  seeListed,
+  tap,
+  type,
+  typed,
+} from '../support/resident';
 import { column, person, sql } from '../support/town';
 
 describe('a signed-in resident’s form', () => {
-  let survey;
+  let survey, resident;
 
   beforeEach(async () => {
     survey = await addSurvey();
-    await openAppAs(await person());
+    await openAppAs((resident = await person()));
     await openTab('Dashboard');
     await tap(/Take part$/);
   });
@@ -44,6 +56,8 @@ describe('a signed-in resident’s form', () => {
     await tap('Submit');
     await answered;
     await tap('Submit');
+    expect(await seeLabel('Playground')).toBeDisabled();
+    expect((await seeLabel('Anything else?')).props.readOnly).toBe(true);
     release();
     await see('Thank you');
     await pass(500);
@@ -70,15 +84,62 @@ describe('a signed-in resident’s form', () => {
     expect(await typed('Anything else?')).toBe('Benches');
   });
 
-  test('says that the survey has closed, and keeps her text', async () => {
+  test.each([
+    ['Submit', () => tap('Submit')],
+    ['a refresh of the dashboard', () => pass(25_000).then(refresh)],
+  ])('keeps her text when %s finds the survey closed', async (_name, findOut) => {
     await tap('Trees');
     await type('Anything else?', 'Benches');
     await pass(100);
     await setStatus('surveys', survey, 'closed');
-    await tap('Submit');
+    await findOut();
     await see('This survey has closed.');
+    await see(/^What you entered is still below/);
     expect(await typed('Anything else?')).toBe('Benches');
   });
+
+  test('says so when she has responded on another phone, and shows the answers that count', async () => {
+    await tap('Trees');
+    await pass(100);
+    await respond(resident, survey, { single: 'Playground' });
+    await tap('Submit');
+    await see('You have already responded.');
+    await see(/^Below are the answers that you sent/);
+    expect(await seeLabel('Playground')).toBeChecked();
+    await tap('Back');
+    await seeLabel(/You have responded$/);
+  });
+});
+
+test('signed out, a missed question and a passed deadline are refused before any sign-in', async () => {
+  const survey = await addSurvey({ description: 'Questions? Write to park@example.org.', closes_at: inHours(1) });
+  await openApp(`/surveys/${survey.id}`);
+  await see('park@example.org');
+  await type('Anything else?', 'Benches');
+  await tap('Submit');
+  await see('Answer this question.');
+
+  await tap('Trees');
+  network.setAirplaneMode(true);
+  await pass(100);
+  jest.setSystemTime(inHours(2));
+  await tap('Submit');
+  await see('This survey has closed.');
+  expect([labels('E-mail address'), await typed('Anything else?')]).toEqual([[], 'Benches']);
+});
+
+test('an open survey is marked New, then Updated, until she has seen it', async () => {
+  await openApp();
+  await seeDashboard();
+  await addSurvey({ opens_at: new Date() });
+  await refresh();
+  await tap(/^New, The park/);
+  await see('What first?');
+  await tap('Back');
+  await seeLabel(/^The park/);
+  await sql(`update surveys set closes_at = closes_at + interval '1 day'`);
+  await refresh();
+  await seeLabel(/^Updated, The park/);
 });
 
 test('the list has open surveys first, then closed ones with their public results, offline too', async () => {
@@ -93,6 +154,6 @@ test('the list has open surveys first, then closed ones with their public result
 
   await seeListed(['Open', 'Public', 'Past its deadline']);
   await see('The results are not public.');
-  await tap(/3 responses, Most chosen: Trees, 67% \(2\)$/);
+  await tap(/3 responses, Most chosen for “What first\?”: Trees, 67% \(2\)$/);
   await see('33% (1)');
 });

@@ -48,6 +48,30 @@ test('two respondents delete their accounts: both responses still count, their r
   expect(await photoKeysOf(stayer)).toEqual(kept.photo_keys);
 });
 
+test('deleting the account gives no second vote, and the hash of the address goes when the survey closes', async () => {
+  const [closing, expiring, unanswered] = [await addSurvey(), await addSurvey(), await addSurvey()];
+  const [ann, bob] = [await person(), await person()];
+  for (const survey of [closing, expiring]) await respond(ann, survey, { single: 'Trees' });
+  await deleteAccount(ann);
+
+  const annAgain = await person();
+  await sql('update auth.users set email = $1 where id = $2', ann.email.toUpperCase(), annAgain.id);
+  await expect(respond(annAgain, closing, { single: 'Trees' })).rejects.toMatchObject({ hint: 'responded_before' });
+  await respond(annAgain, unanswered, { single: 'Trees' });
+  await respond(bob, closing, { single: 'Trees' });
+  const hashes = () => column(`select encode(unnest(address_hashes), 'hex') from private.past_respondents`);
+  expect(new Set(await hashes()).size).toBe(2);
+
+  await setStatus('surveys', closing, 'closed');
+  expect(await hashes()).toHaveLength(1);
+
+  await sql(`update surveys set closes_at = now() + interval '0.3 seconds' where id = $1`, expiring.id);
+  await sql('select pg_sleep(0.4)');
+  expect(await column(`select private.read_feed('{"after": 0}') -> 'is_overdue'`)).toEqual([true]);
+  await anonymous.functions.invoke('notify');
+  expect(await hashes()).toEqual([]);
+});
+
 test('a deleted dispatcher’s replies stay, without an author', async () => {
   const dispatcher = await person('dispatcher', 'Street lighting');
   await answerReport(dispatcher, await fileReport(await person()), 'accepted', 'On our list.');

@@ -67,11 +67,14 @@ export const scrollToEnd = () => fireEvent(screen.getByTestId('list'), 'endReach
 export async function signInAs({ email }) {
   await type('E-mail address', email);
   await tap('Send code');
+  await enterCode({ email });
+}
+
+export async function enterCode({ email }) {
   await seeLabel('Code');
   await type('Code', await codeSentTo(email));
   await tap('Sign in');
-  await see('You are signed in.');
-  await seeNo('Signed in as');
+  await seeNo(/^(We sent a code|Signed in as)/);
 }
 
 /** Opens a screen that needs an account, and signs in from there. */

@@ -15,11 +15,23 @@ test('typed text is trimmed and otherwise kept', () => {
 
 test.each([
   ['\u200B \u00A0', 'Fill this in.'],
+  ['\u2060\u200D\u3164\u2800\uFE0F\u{E0041}', 'Fill this in.'],
   ['x'.repeat(1201), 'Use at most 120 characters. This has 1,201.'],
   ['a\0b', 'cannot be stored'],
   ['half an emoji \uD83D', 'cannot be stored'],
 ])('bad text %# gets a message that names the cause', (text, message) => {
   expect(() => v.parse(typedText(1, 120), text)).toThrow(message);
+});
+
+test.each(['👨‍👩‍👧', '❤️', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', 'می\u200Cخواهم', 'അവന്\u200D'])('the joiners and marks in %s are kept', (text) => {
+  expect(v.parse(typedText(1, 120), text)).toBe(text);
+});
+
+test('a code works in the digits of every script', () => {
+  for (const numberingSystem of Intl.supportedValuesOf('numberingSystem').filter((name) => name !== 'hanidec')) {
+    const code = new Intl.NumberFormat('en', { numberingSystem, useGrouping: false }).format(1234567890);
+    expect(v.parse(codeSchema, code)).toBe('1234567890');
+  }
 });
 
 test('a code is the same with any spaces in and around it', () => {

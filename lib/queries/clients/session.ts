@@ -2,6 +2,7 @@ import { createClient, type Session, type SupabaseClient } from '@supabase/supab
 import { SECOND } from '@/constants/durations';
 import { settings } from '@/constants/settings';
 import { storage, storageKey } from '@/lib/device/storage';
+import { refuse } from '@/lib/rules/failure';
 import { withTimeout } from './timeout';
 
 type Auth = SupabaseClient['auth'];
@@ -28,7 +29,11 @@ const createAuth = (storageKey: string, disk: typeof storage): Auth =>
     global: { fetch: sessionSafeFetch },
     auth: {
       storageKey,
-      storage: { getItem: disk.read, setItem: disk.write, removeItem: disk.remove },
+      storage: {
+        getItem: disk.read,
+        setItem: (key, text) => disk.write(key, text).catch((error) => refuse('session_not_stored', error)),
+        removeItem: disk.remove,
+      },
       autoRefreshToken: false,
       detectSessionInUrl: false,
     },

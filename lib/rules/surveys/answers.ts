@@ -31,8 +31,10 @@ export const myResponses: Listing<SurveyResponse> = {
 
 const isGiven = (answer: Answer): boolean => typeof answer === 'number' || answer.length > 0;
 
+const blankAnswer = ({ type }: Question): Answer => (type === 'multi' ? [] : '');
+
 export const blankAnswers = (questions: Question[]): Answers =>
-  Object.fromEntries(questions.map(({ id, type }) => [id, type === 'multi' ? [] : '']));
+  Object.fromEntries(questions.map((question) => [question.id, blankAnswer(question)]));
 
 const answerTo = ({ type, required }: Question): v.GenericSchema<Answer, Answer> =>
   v.pipe(
@@ -41,8 +43,12 @@ const answerTo = ({ type, required }: Question): v.GenericSchema<Answer, Answer>
   );
 
 /** Checks a form's answers, and leaves out the questions that were skipped. */
-export const answersSchema = (questions: Question[]): v.GenericSchema<Answers, Answers> =>
+export const answersSchema = (questions: Question[]): v.GenericSchema<unknown, Answers> =>
   v.pipe(
-    v.object(Object.fromEntries(questions.map((question) => [question.id, answerTo(question)]))),
+    v.object(
+      Object.fromEntries(
+        questions.map((question) => [question.id, v.optional(answerTo(question), blankAnswer(question))]),
+      ),
+    ),
     v.transform((answers) => Object.fromEntries(Object.entries(answers).filter(([, answer]) => isGiven(answer)))),
   );

@@ -1,12 +1,12 @@
 import { surveyTexts } from '@/constants/texts/surveys';
 import { dotted } from '../phrases';
 import { datedMoment, timeLeftLabel } from '../timeLabels';
-import { isOpen, type Survey } from './survey';
+import { isOpen, type SurveySummary } from './survey';
 
-export const surveyDeadline = (survey: Survey, now: number): string =>
+export const surveyDeadline = (survey: SurveySummary, now: number): string =>
   isOpen(survey, now)
     ? dotted(surveyTexts.closesIn(timeLeftLabel(survey.closesAt, now)), datedMoment(survey.closesAt, now))
     : surveyTexts.closedOn(datedMoment(survey.closesAt, now));
 
-export const surveyCaption = (survey: Survey): string =>
-  dotted(surveyTexts.kinds[survey.kind], surveyTexts.questions(survey.questions.length));
+export const surveyCaption = (survey: SurveySummary): string =>
+  dotted(surveyTexts.kinds[survey.kind], surveyTexts.questions(survey.questionCount));

@@ -33,15 +33,16 @@ export const commentListing = (surveyId: string): Listing<Comment> => ({
   compare: byId,
 });
 
-/** How many took part, and what led in the first question. */
+/** How many took part, and what led in the first question, which is named: it need not be the one in the title. */
 export function resultsSummary({ responses, questions }: Results): string {
-  const options = questions[0]?.options ?? [];
+  const { text = '', options = [] } = questions[0] ?? {};
   const most = Math.max(1, ...options.map(({ count }) => count));
   const leaders = options.filter(({ count }) => count === most);
   return dotted(
     surveyTexts.responses(responses),
     leaders[0] &&
       surveyTexts.mostChosen(
+        text,
         leaders.map(({ label }) => label),
         surveyTexts.share(leaders[0].percent, most),
       ),

@@ -51,12 +51,18 @@ export const shown = (page, text) => page.getByText(text).filter({ visible: true
 
 export async function signIn(page, { email }) {
   await page.goto('/sign-in');
+  await field(page, /^(E-mail address|Code)$/).waitFor();
+  if (await field(page, 'Code').isVisible()) await button(page, 'Use another address').click();
   await field(page, 'E-mail address').fill(email);
   await button(page, 'Send code').click();
+  await enterCode(page, { email });
+  await button(page, 'Dismiss').click();
+}
+
+export async function enterCode(page, { email }) {
   await field(page, 'Code').waitFor();
   await field(page, 'Code').fill(await codeSentTo(email));
   await button(page, 'Sign in').click();
-  await button(page, 'Dismiss').click();
 }
 
 export async function openDashboard(page) {

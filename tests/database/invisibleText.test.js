@@ -1,0 +1,41 @@
+import { trimmed } from '@/lib/rules/typedText';
+import { addAlert, addEvent, addSurvey, fileReport, respond, setStatus } from '../support/content';
+import { column, person, sql } from '../support/town';
+
+const INVISIBLE = '\u2060\u200D\u3164\u2800\u00AD'.repeat(2);
+
+test('form and database agree on which characters show, and none that Unicode calls ignorable does', async () => {
+  const characters = Array.from({ length: 0xe1fff }, (_, index) => String.fromCodePoint(index + 1));
+  const blank = characters.filter((character) => trimmed(character) === '');
+  expect(
+    await column(`select chr(point) from generate_series(1, x'E1FFF'::int) point
+      where case when point not between x'D800'::int and x'DFFF'::int and point not between x'20000'::int and x'DFFFF'::int
+        then private.trimmed(chr(point)) = '' end order by point`),
+  ).toEqual(blank);
+  expect(blank).toEqual(expect.arrayContaining(characters.filter((character) => /\p{DI}/u.test(character))));
+});
+
+test('text of only invisible characters is refused wherever text is required', async () => {
+  const [resident, survey] = [await person(), await addSurvey()];
+  for (const write of [
+    () => fileReport(resident, { description: INVISIBLE }),
+    () => fileReport(resident, { address: INVISIBLE }),
+    () => addAlert({ title: INVISIBLE }),
+    () => addEvent({ venue: INVISIBLE }),
+    () => addSurvey({ questions: [{ type: 'single', text: 'Which?', options: ['Trees', INVISIBLE] }] }),
+  ])
+    await expect(write()).rejects.toMatchObject({ code: '23514' });
+  await expect(respond(resident, survey, { single: 'Trees', text: INVISIBLE })).rejects.toMatchObject({
+    hint: 'invalid',
+  });
+  await respond(resident, survey, { single: 'Trees', text: '👨‍👩‍👧' });
+});
+
+test('a row that already holds such text can still be worked on', async () => {
+  const report = await fileReport(await person());
+  await sql(`begin; set local session_replication_role = replica;
+    update reports set description = '${INVISIBLE}'; commit`);
+  await sql(`update reports set description = description, address = 'Mill Street 3'`);
+  await setStatus('reports', report, 'accepted');
+  expect(await column('select status from reports')).toEqual(['accepted']);
+});
