@@ -1,8 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { fetchMyResponses, sendResponse } from '@/lib/queries/responses';
+import { asFailure } from '@/lib/rules/failure';
 import { myResponses, type Answers, type SurveyResponse } from '@/lib/rules/surveys/answers';
-import { writeItem, type ItemSource } from '../core/collections/items';
+import { itemRead, writeItem, type ItemSource } from '../core/collections/items';
 import type { ListSource } from '../core/collections/lists';
+import { reload } from '../core/reads/load';
+import { surveySource } from '../surveys/sources';
 import type { Thunk } from '../types';
 import { responses } from './slice';
 
@@ -25,6 +28,9 @@ export const respond =
   async (dispatch) => {
     const counted = await dispatch(
       writeItem(myResponseSource(userId), surveyId, () => sendResponse(userId, surveyId, answers)),
-    );
+    ).catch((error) => {
+      if (asFailure(error).reason === 'survey_closed') void dispatch(reload(itemRead(surveySource, surveyId)));
+      throw error;
+    });
     return isEqual(Object.fromEntries(counted?.answers ?? []), answers);
   };

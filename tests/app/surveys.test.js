@@ -131,7 +131,7 @@ test('signed out, a missed question and a passed deadline are refused before any
 test('an open survey is marked New, then Updated, until she has seen it', async () => {
   await openApp();
   await seeDashboard();
-  await addSurvey({ opens_at: new Date() });
+  await addSurvey({ opens_at: (await column('select now()'))[0] });
   await refresh();
   await tap(/^New, The park/);
   await see('What first?');

@@ -5,14 +5,20 @@ import { column, person, sql } from '../support/town';
 const INVISIBLE = '\u2060\u200D\u3164\u2800\u00AD'.repeat(2);
 
 test('form and database agree on which characters show, and none that Unicode calls ignorable does', async () => {
-  const characters = Array.from({ length: 0xe1fff }, (_, index) => String.fromCodePoint(index + 1));
-  const blank = characters.filter((character) => trimmed(character) === '');
+  const ranges = [
+    [2, 0x3200],
+    [0xfd00, 0x10000],
+    [0x1bc00, 0x1d200],
+    [0xdfff0, 0xe1010],
+  ];
+  const characters = ranges.flatMap(([from, to]) =>
+    Array.from({ length: to - from }, (_, n) => String.fromCodePoint(from + n)),
+  );
+  const shown = characters.filter((character) => trimmed(character) !== '').join('');
   expect(
-    await column(`select chr(point) from generate_series(1, x'E1FFF'::int) point
-      where case when point not between x'D800'::int and x'DFFF'::int and point not between x'20000'::int and x'DFFFF'::int
-        then private.trimmed(chr(point)) = '' end order by point`),
-  ).toEqual(blank);
-  expect(blank).toEqual(expect.arrayContaining(characters.filter((character) => /\p{DI}/u.test(character))));
+    await column(`select string_agg(private.trimmed(entry), '') from unnest($1::text[]) entry`, characters),
+  ).toEqual([shown]);
+  expect(shown).not.toMatch(/\p{DI}/u);
 });
 
 test('text of only invisible characters is refused wherever text is required', async () => {

@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native/pure';
 import { BackHandler, Platform } from 'react-native';
 import { openApp, pass, reopenApp } from '../support/app';
 import { addSurvey } from '../support/content';
-import { see, seeListed, seeNo, tap, type, typed } from '../support/resident';
+import { seeLabel, seeListed, seeNo, tap, type, typed } from '../support/resident';
 
 const QUESTION = 'Leave without saving?';
 
@@ -25,7 +25,7 @@ test('Back on a filled form asks, Back on that dialog only closes it, and Leave 
 
   await pressBack();
   // While a dialog is up, the system gives Back to it alone.
-  await fireEvent(await see(QUESTION), 'requestClose');
+  await fireEvent(await seeLabel(QUESTION), 'requestClose');
   await seeNo(QUESTION);
   expect(await typed('Anything else?')).toBe('Benches');
 
