@@ -59,17 +59,16 @@ begin
   return exists (select from private.past_respondents where not private.takes_responses(survey_id));
 end $$;
 
-create function private.forget_expired_respondents() returns void
-language sql security definer set search_path = '' as $$
-  delete from private.past_respondents where not private.takes_responses(survey_id)
-$$;
-
-create function private.forget_respondents_on_closing() returns trigger
-language plpgsql set search_path = '' as $$
+create function private.forget_expired_respondents() returns trigger
+language plpgsql security definer set search_path = '' as $$
 begin
-  perform private.forget_expired_respondents();
+  delete from private.past_respondents where not private.takes_responses(survey_id);
   return null;
 end $$;
 
 create trigger forget_respondents after update on public.surveys
-for each statement execute function private.forget_respondents_on_closing();
+for each statement execute function private.forget_expired_respondents();
+
+-- Every call of `notify` updates this table, even when it finds nothing to send.
+create trigger forget_respondents after update on private.push_records
+for each statement execute function private.forget_expired_respondents();
