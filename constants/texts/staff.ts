@@ -46,7 +46,8 @@ export const staffTexts = {
   endBeforeStart: 'This cannot be before the start.',
   choosePicture: 'Choose a picture',
   pictureFailed: (why: string): string => `The picture was not added. ${why}`,
-  markdownHelp: 'Plain text or Markdown: **bold**, ## Heading, - list item, [link](https://…)',
+  markdownHelp:
+    'Shown as you type it, apart from these marks: **bold**, ## Heading, - list item, [link](https://…), ![picture](an address in the town’s own storage), and a | table | with |---| under its first row.',
   htmlHelp: 'This text was imported as HTML, and is edited as HTML. Keep its tags, and write < as &lt;.',
   views: { write: 'Write', preview: 'Preview' },
   viewLabel: 'Write or preview',
