@@ -1,4 +1,4 @@
-import { configureStore, type Reducer, type ReducersMapObject } from '@reduxjs/toolkit';
+import { configureStore, type Reducer, type ReducersMapObject, type Store } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { selectUserId } from './account/slice';
 import { persisted } from './core/persistence';
@@ -7,12 +7,12 @@ import type { StoredFormat } from './core/storedFormat';
 import { selectAreCachesRestored, selectIsAllRestored, slices } from './slices';
 import type { AppStore, RootState, ThunkExtra } from './types';
 
-function createReducers(failedWrites: Set<string>): ReducersMapObject<RootState> {
+function createReducers(failedWrites: Set<string>, getStore: () => Store): ReducersMapObject<RootState> {
   const entries = Object.entries(slices) as [string, { reducer: Reducer; format?: StoredFormat<unknown> }][];
   return Object.fromEntries(
     entries.map(([name, { reducer, format }]) => [
       name,
-      format ? persisted(name, reducer, format, failedWrites) : reducer,
+      format ? persisted(name, reducer, format, failedWrites, getStore) : reducer,
     ]),
   ) as ReducersMapObject<RootState>;
 }
@@ -39,7 +39,7 @@ export function createStore(): AppStore {
   };
 
   const store = configureStore({
-    reducer: createReducers(failedWrites),
+    reducer: createReducers(failedWrites, (): Store => store),
     // The development checks walk the whole state on every action, which long lists make slow.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false }),
