@@ -3,5 +3,4 @@ export const moreTexts = {
   app: 'This app',
   streets: 'My streets',
   streetsHelp: 'See alerts for your streets first',
-  declaration: 'Accessibility declaration',
 };

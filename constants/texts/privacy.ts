@@ -8,7 +8,11 @@ export const privacyFacts = [
         name: 'Reading',
         text: 'Reading needs no account. The app has no advertising and no tracking. Like any server, the town’s sees your internet address, and may log it.',
       },
-      { icon: 'user', name: 'Your account', text: 'If you sign in: your e-mail address, and when you signed in.' },
+      {
+        icon: 'user',
+        name: 'Your account',
+        text: 'If you sign in: your e-mail address, and when, from which internet address and on what kind of device you signed in.',
+      },
       {
         icon: 'inbox',
         name: 'Your reports',
@@ -22,7 +26,7 @@ export const privacyFacts = [
       {
         icon: 'bell',
         name: 'Notifications',
-        text: 'If you turn them on or sign in: a random number for this installation, the topics you chose, and the account that is signed in on it.',
+        text: 'If you turn them on or sign in: a random number for this installation, the topics you chose, and the account that is signed in on it. They go after 90 days without use.',
       },
       {
         icon: 'trash-2',

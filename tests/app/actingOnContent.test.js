@@ -67,6 +67,7 @@ test('an event that ends while it is open says so, and no longer offers the cale
   await openApp(`/events/${(await addEvent({ starts_at: inHours(-1), ends_at: inHours(1 / 120) })).id}`);
   await see('Add to calendar');
   await seeNo('This event is over.');
+  network.setAirplaneMode(true);
   await pass(95_000);
   await see('This event is over.');
   await seeNo('Add to calendar');

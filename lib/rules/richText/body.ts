@@ -5,5 +5,3 @@ import { instant } from '../values';
 export const bodySchema = v.object({ id: v.string(), bodyHtml: v.string(), updatedAt: instant });
 
 export type Body = v.InferOutput<typeof bodySchema>;
-
-export const DECLARATION_SLUG = 'accessibility';
