@@ -3,6 +3,7 @@ import { clearBanners } from '@/lib/device/notifications';
 import { fetchUser, requestAccountDeletion, verifyCode } from '@/lib/queries/account';
 import { endSession } from '@/lib/queries/clients/session';
 import type { User } from '@/lib/rules/account/user';
+import { isRestored } from '../core/persistence';
 import type { Read } from '../core/reads/load';
 import type { Thunk } from '../types';
 import { signInStepChanged } from './signInStep';
@@ -53,8 +54,8 @@ const forgetUser =
 /** For this device only, and needs no network. Drafts go; unsent reports wait for their owner. */
 export const signOut =
   (userId: string): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { allRestored, saveNow }) => {
-    await allRestored();
+  async (dispatch, _getState, { until, saveNow }) => {
+    await until((state) => isRestored(state.drafts));
     dispatch(signedOut(userId));
     // Stored while she is still the user, so that an interruption leaves nothing of hers behind.
     await saveNow();
@@ -73,7 +74,7 @@ const forgetAccount =
 export const loseSession =
   (userId: string, reason: EndedSession['reason']): Thunk<Promise<void>> =>
   async (dispatch, getState, { allRestored }) => {
-    await allRestored();
+    if (reason === 'deleted' || getState().account.deletion) await allRestored();
     const { user, deletion } = getState().account;
     if (user?.id !== userId) return;
     if (deletion && reason === 'deleted') return dispatch(forgetAccount(userId));
