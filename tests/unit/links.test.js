@@ -9,6 +9,8 @@ test.each([
   ['0800 555 0142, 8am to 6pm', 'GB', [HELPLINE]],
   ['Ring 0800 555 0142 24 hours a day', 'GB', [HELPLINE]],
   ['Tel:0800 555 0142/0800 555 0142', 'GB', [HELPLINE, HELPLINE]],
+  ['In any case: 0800 555 0142 ext. 12', 'GB', [HELPLINE]],
+  ['01632 960 214', 'GB', ['01632 960 214 → tel:+441632960214']],
   ['From 10.01.2027 0800 555 0142', 'GB', [HELPLINE]],
   ['0800\u202F555\u00A00142', 'GB', ['0800\u202F555\u00A00142 → tel:+448005550142']],
   ['Office (020) 7946 0123', 'GB', ['(020) 7946 0123 → tel:+442079460123']],
@@ -30,10 +32,10 @@ test.each([
   'On 01.02.2027 10:00, 12. 10. 2027, 2027-01-10 and 01/02/2027',
   'From 1.2.2027 - 3.2.2027, in 2026/2027, open 08.00-16.00',
   '£1,250,000, 650 000 000 Kč, € 650 000 000 and 612 345 678 EUR',
-  'Report R-2027-000017, Ref 2027-000017, invoice no. 02079460123, #2079460123',
+  'Report R-2027-000017, Ref 2027-000017, invoice no. 02079460123, #2079460123, WA02079460123',
   'Mill Street 1–47, 12-14, 101, 112',
   'We will call 150 households',
-  'The road is closed.To get there, see St.Anne or notes.pdf',
+  'The road is closed.To get there, see St.Anne or notes.pdf, e.g.at 10.am',
   'javascript:alert(1) ftp://a.example',
 ])('%j has no link in any country', (text) => {
   expect(['GB', 'CZ', 'DE', 'US', 'FR', ''].flatMap((country) => linksIn(text, country))).toEqual([]);

@@ -104,6 +104,11 @@ test.each([
   expect({ text: shown(source).text, tags: shown(source).tags.slice(HEADER_TAGS) }).toEqual({ text, tags });
 });
 
+test('a list nested too deep loses nothing', () => {
+  const items = Array.from({ length: 15 }, (_, depth) => `${'  '.repeat(depth)}- Item`);
+  expect(shown(`${items.join('\n')}\n\nEnd`).text.match(/\w+/g)).toEqual([...items.map(() => 'Item'), 'End']);
+});
+
 test('every letter, digit and mark of plain text comes out, in order', () => {
   const unit = fc.constantFrom(
     ...[

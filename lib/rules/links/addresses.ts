@@ -5,8 +5,8 @@ import { isSafeLink, masked, type TextLink } from './textLink';
 const MORE_ENDINGS = ['app', 'city', 'example', 'online', 'site', 'town'];
 // The library would not start an e-mail address after one of these.
 const OPENING_MARK = /[“„‘«[]|\be-?mail:/gi;
-// "The road is closed.To get there…" lacks a space, and is no site in Tonga.
-const NEXT_SENTENCE = /^[^./]+\.[A-Z][a-z]+$/;
+// "The road is closed.To get there…" lacks a space, and is no site in Tonga. Nor is "10.am" one in Armenia.
+const NOT_A_SITE = /^(?:[^./]+\.[A-Z][a-z]+|[\d.]+\.[ap]m|(?:e\.g|i\.e)\.\w+)$/;
 
 const finder = new LinkifyIt({ fuzzyLink: true })
   .tlds(MORE_ENDINGS, true)
@@ -21,7 +21,7 @@ const finder = new LinkifyIt({ fuzzyLink: true })
 export const findAddresses = (text: string): TextLink[] =>
   (finder.match(masked(text, OPENING_MARK, ' ')) ?? []).flatMap(
     ({ schema, index: start, lastIndex: end, raw, url }) => {
-      if (schema === '' && NEXT_SENTENCE.test(raw)) return [];
+      if (schema === '' && NOT_A_SITE.test(raw)) return [];
       return { start, end, url: schema === '' || schema === 'www.' ? `https://${raw}` : url };
     },
   );

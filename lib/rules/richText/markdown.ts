@@ -2,11 +2,13 @@ import MarkdownIt, { type StateBlock, type StateInline } from 'markdown-it';
 import { linkTarget } from '../links/addresses';
 import { safeHtml } from './safeHtml';
 
-const LINK = /\[[^\]]+\]\([^\s)]\S*\)/y;
+const LINK = /\[[^[\]]+\]\([^\s)][^\s[]*\)/y;
 // In "Hurry![Book here](…)" the mark ends a sentence.
-const PICTURE = /(?<!\S)!\[[^\]]*\]\([^\s)]\S*\)/y;
+const PICTURE = /(?<!\S)!\[[^[\]]*\]\([^\s)][^\s[]*\)/y;
 const BOLD = /(?<!\*)\*\*(?!\*)/y;
 const DASH_ITEM = /^-\s+[^\s-]/;
+// Past its own limit of 20, two levels to a list, the library drops the rest of the text.
+const DEEPEST = 12;
 const HEADING = /^#+\s+.*[^#\s]\s*$/;
 
 // Without its indent, or the dash of the list item that it is in.
@@ -29,7 +31,7 @@ parser.normalizeLink = (url) => linkTarget(url) ?? '';
 parser.validateLink = (url) => url !== '';
 
 /** Turns on one of the library's rules, but only where `applies`: each also knows marks that people type as text. */
-function allowBlock(name: string, applies: (state: StateBlock, line: number) => boolean): void {
+function allowBlock(name: string, ends: string[], applies: (state: StateBlock, line: number) => boolean): void {
   const [rule] = new MarkdownIt('zero').enable(name).block.ruler.getRules('');
   parser
     .enable(name)
@@ -37,7 +39,7 @@ function allowBlock(name: string, applies: (state: StateBlock, line: number) => 
       name,
       (state, line, end, silent) =>
         rule!(state, line, end, true) && applies(state, line) && rule!(state, line, end, silent),
-      { alt: ['paragraph', 'blockquote'] },
+      { alt: ends },
     );
 }
 
@@ -49,9 +51,12 @@ function allowInline(name: string, pattern: RegExp): void {
   });
 }
 
-allowBlock('heading', (state, line) => HEADING.test(lineAt(state, line)));
-allowBlock('list', (state, line) => DASH_ITEM.test(lineAt(state, line)));
-allowBlock('table', hasRoomForEveryCell);
+// The library's names for the blocks that a rule may end. A table's end is filed under "blockquote".
+const ANY_BLOCK = ['paragraph', 'blockquote'];
+
+allowBlock('heading', ANY_BLOCK, (state, line) => HEADING.test(lineAt(state, line)));
+allowBlock('list', ANY_BLOCK, (state, line) => state.level < DEEPEST && DASH_ITEM.test(lineAt(state, line)));
+allowBlock('table', ['paragraph'], hasRoomForEveryCell);
 allowInline('emphasis', BOLD);
 allowInline('link', LINK);
 allowInline('image', PICTURE);
