@@ -1,6 +1,7 @@
+import { shallowEqual } from 'react-redux';
 import { listed } from '@/lib/rules/listing';
 import type { Identified } from '@/lib/rules/values';
-import { pageRead, selectListCheckedAt, type ListSource } from '@/store/core/collections/lists';
+import { pageRead, selectBehindSince, selectListKnowledge, type ListSource } from '@/store/core/collections/lists';
 import { load } from '@/store/core/reads/load';
 import { useCollection } from './useCollection';
 import { useRead, type Loadable } from './useRead';
@@ -8,6 +9,8 @@ import { useAppDispatch, useAppSelector } from './useStore';
 
 export type PagedList<Item> = Loadable & {
   items: Item[];
+  /** How many rows have none missing among them. Null if that is the whole list. */
+  wholeUpTo: number | null;
   /** Null at the end of the list. Saved rows may follow `startsAt`; the page brings them up to date. */
   nextPage: { key: string; startsAt: number; hasFailed: boolean; load: () => void } | null;
 };
@@ -16,15 +19,20 @@ export function useList<Item extends Identified>(source: ListSource<Item>): Page
   const { collection, listing } = source;
   const dispatch = useAppDispatch();
   const items = useCollection(collection, (saved, now) => listed(listing, saved, now));
-  const checkedAt = useAppSelector((state) => selectListCheckedAt(state, source, items));
-  const cursor = useAppSelector((state) => collection.select(state).cursors[listing.key] ?? null);
+  const knowledge = useAppSelector((state) => selectListKnowledge(state, source, items), shallowEqual);
+  const behindSince = useAppSelector((state) => selectBehindSince(state, source));
+  const cursor = useAppSelector((state) => {
+    const { cursors, reach } = collection.select(state);
+    // The dashboard's check can bring all of a short list.
+    return (reach[listing.key] && cursors[listing.key]) ?? null;
+  });
   const nextRead = cursor && pageRead(source, cursor);
   const hasFailed = useAppSelector((state) => !!nextRead && state.requests[nextRead.key]?.isPending === false);
 
   return {
-    ...useRead(pageRead(source)),
+    ...useRead(pageRead(source), { behindSince }),
+    ...knowledge,
     items,
-    checkedAt,
     nextPage: nextRead && {
       key: nextRead.key,
       startsAt: items.findLastIndex((item) => listing.compare(item, cursor) <= 0) + 1,
@@ -43,10 +51,12 @@ export function useChainedLists<Item extends Identified>(
   const second = useList(secondSource);
   const items = first.nextPage ? first.items : [...first.items, ...second.items];
   const times = [first.checkedAt, second.checkedAt].filter((time) => time !== null);
+  const wholeOfSecond = second.checkedAt === null ? 0 : second.wholeUpTo;
   return {
     items,
     // "There is nothing" takes both lists' word.
     checkedAt: items.length > 0 || times.length === 2 ? Math.min(...times) : null,
+    wholeUpTo: first.wholeUpTo ?? (wholeOfSecond === null ? null : first.items.length + wholeOfSecond),
     problem: first.problem ?? second.problem,
     refresh: () => Promise.all([first.refresh(), second.refresh()]),
     nextPage:

@@ -15,6 +15,7 @@ export const problemIcons: Record<Problem, IconName> = {
   offline: 'wifi-off',
   unreachable: 'cloud-off',
   server: 'alert-circle',
+  outdated: 'download',
   app: 'alert-circle',
   slow: 'clock',
 };

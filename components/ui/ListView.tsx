@@ -1,14 +1,12 @@
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { commonTexts } from '@/constants/texts/common';
 import type { PagedList } from '@/hooks/useList';
 import type { Identified } from '@/lib/rules/values';
-import { Button } from './Button';
 import { Card } from './Card';
+import { ListGap } from './ListGap';
 import { LoadState, type EmptyProps } from './LoadState';
 import { useScrollProps } from './Scroll';
 import { Spinner } from './Spinner';
-import { Text } from './Text';
 
 const LOOK_AHEAD = 5;
 
@@ -27,7 +25,10 @@ export function ListView<Item extends Identified>({
   header,
   failedTitle,
 }: ListViewProps<Item>): ReactElement {
-  const { items, nextPage, checkedAt } = list;
+  const { items, nextPage, checkedAt, problem, wholeUpTo } = list;
+  const failedPage = nextPage?.hasFailed ? nextPage : null;
+  const gapAt = failedPage?.startsAt ?? (problem && items.length > 0 ? wholeUpTo : null);
+  const gap = gapAt !== null && <ListGap hasRowsBelow={gapAt < items.length} onRetry={failedPage?.load} />;
   const [reached, setReached] = useState(0);
   const loadNextPage = useEffectEvent(() => nextPage?.load());
   const wantedPage = nextPage && reached + LOOK_AHEAD >= nextPage.startsAt && nextPage.key;
@@ -47,7 +48,12 @@ export function ListView<Item extends Identified>({
       {...useScrollProps(8, list.refresh)}
       testID="list"
       data={items}
-      renderItem={({ item }) => <Card>{renderRow(item)}</Card>}
+      renderItem={({ item, index }) => (
+        <>
+          {index === gapAt && gap}
+          <Card>{renderRow(item)}</Card>
+        </>
+      )}
       windowSize={7}
       onViewableItemsChanged={noteReach}
       onEndReached={() => setReached(items.length)}
@@ -59,14 +65,11 @@ export function ListView<Item extends Identified>({
         </View>
       }
       ListFooterComponent={
-        nextPage ? (
-          <View className="items-center gap-2 py-4">
-            {nextPage.hasFailed && <Text colour="muted">{commonTexts.couldNotLoadMore}</Text>}
-            {nextPage.hasFailed ? (
-              <Button look="outline" label={commonTexts.retry} onPress={nextPage.load} />
-            ) : (
-              <Spinner />
-            )}
+        gap && gapAt >= items.length ? (
+          gap
+        ) : nextPage && !gap ? (
+          <View className="items-center py-4">
+            <Spinner />
           </View>
         ) : undefined
       }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { RemoteImage } from '@/lib/device/RemoteImage';
+import { selectAreTextsComing } from '@/store/dashboard/selectors';
 import { Icon, type IconName } from './Icon';
 import { washes, type Tone } from './tones';
 
@@ -28,6 +29,10 @@ export function Picture({ url, shape, icon, tone, label, isPrivate }: Props): Re
   // One that failed is tried again when the connection is back.
   const attempt = useAppSelector((state) => `${state.appState.refetchCount} ${url}`);
   const [failedAttempt, setFailedAttempt] = useState<string>();
+  // Once started it stays, so later checks neither hide it nor draw it again.
+  const [hasStarted, setHasStarted] = useState(false);
+  const mustWait = useAppSelector((state) => !hasStarted && !isPrivate && selectAreTextsComing(state));
+  if (!mustWait && !hasStarted) setHasStarted(true);
   const meaning = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
     <View {...meaning} className={`items-center justify-center overflow-hidden ${shapes[shape]} ${washes[tone]}`}>
@@ -37,6 +42,7 @@ export function Picture({ url, shape, icon, tone, label, isPrivate }: Props): Re
           url={url}
           fit={shape === 'whole' ? 'contain' : 'cover'}
           isPrivate={isPrivate}
+          onlyIfSaved={mustWait}
           onError={() => setFailedAttempt(attempt)}
         />
       )}

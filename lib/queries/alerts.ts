@@ -1,16 +1,16 @@
-import { alertSchema, type Alert } from '@/lib/rules/alerts/alert';
+import { alertSchema, alertSummarySchema, type Alert, type AlertSummary } from '@/lib/rules/alerts/alert';
 import type { Page, Timed } from '@/lib/rules/listing';
 import { cursor, fetchPage } from './pages';
 
-export const fetchCurrentAlerts = (after?: Alert): Promise<Timed<Page<Alert>>> =>
-  fetchPage(alertSchema, 'current_alerts', {
+export const fetchCurrentAlerts = (after?: AlertSummary): Promise<Timed<Page<AlertSummary>>> =>
+  fetchPage(alertSummarySchema, 'current_alerts', {
     ...cursor(after, (alert) => alert.startsAt),
     after_severity: after?.severity,
   });
 
-export const fetchResolvedAlerts = (after?: Alert): Promise<Timed<Page<Alert>>> =>
+export const fetchResolvedAlerts = (after?: AlertSummary): Promise<Timed<Page<AlertSummary>>> =>
   fetchPage(
-    alertSchema,
+    alertSummarySchema,
     'resolved_alerts',
     cursor(after, (alert) => alert.resolvedAt ?? 0),
   );

@@ -1,40 +1,57 @@
 import * as v from 'valibot';
-import { alertSchema } from '@/lib/rules/alerts/alert';
-import { eventSchema } from '@/lib/rules/events/event';
-import type { Page } from '@/lib/rules/listing';
+import { alertSummarySchema } from '@/lib/rules/alerts/alert';
+import { eventSummarySchema } from '@/lib/rules/events/event';
 import { newsItemSchema } from '@/lib/rules/news/newsItem';
-import { surveySchema } from '@/lib/rules/surveys/survey';
+import { surveySummarySchema } from '@/lib/rules/surveys/survey';
 import { instant } from '@/lib/rules/values';
 import { queryPublic } from './clients/publicClient';
-import { rawPage, readPage } from './pages';
+import { idsOf, readableRows } from './pages';
 
-const pageOf = <Item>(schema: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, Page<Item>> =>
-  v.pipe(
-    rawPage,
-    v.transform((page) => readPage(schema, page)),
-  );
+export type BlockChanges<Item> = {
+  total: number;
+  /** By part of the block: whether the server has more than it picked. */
+  cut: Record<string, boolean>;
+  changed: Item[];
+  /** Of every row sent, readable or not. */
+  sentIds: string[];
+  hasUnreadable: boolean;
+};
 
 /** A block that cannot be read is null, and the others still count. */
-const block = <Block>(schema: v.GenericSchema<unknown, Block>): v.GenericSchema<unknown, Block | null> =>
-  v.fallback(v.nullable(schema), null);
+const block = <Item>(schema: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, BlockChanges<Item> | null> =>
+  v.fallback(
+    v.nullable(
+      v.pipe(
+        v.object({ total: v.number(), cut: v.record(v.string(), v.boolean()), rows: v.array(v.unknown()) }),
+        v.transform(({ rows, ...rest }) => {
+          const changed = readableRows(schema, rows);
+          return { ...rest, changed, sentIds: idsOf(rows), hasUnreadable: changed.length < rows.length };
+        }),
+      ),
+    ),
+    null,
+  );
 
-const total = v.number();
+const unchanged = v.strictObject({ serverTime: instant, feed: v.unknown() });
 
-const content = v.object({
-  serverTime: instant,
-  hash: v.string(),
-  alerts: block(v.object({ total, current: pageOf(alertSchema), resolved: pageOf(alertSchema) })),
-  events: block(v.object({ total, running: pageOf(eventSchema), starting: pageOf(eventSchema) })),
-  news: block(v.object({ total, latest: pageOf(newsItemSchema) })),
-  surveys: block(v.object({ total, open: pageOf(surveySchema) })),
+const changes = v.object({
+  ...unchanged.entries,
+  edition: v.string(),
+  changedAt: v.object({ alerts: instant, events: instant, news: instant, surveys: instant }),
+  /** The held digests that are no longer on the dashboard. */
+  left: v.array(v.string()),
+  alerts: block(alertSummarySchema),
+  events: block(eventSummarySchema),
+  news: block(newsItemSchema),
+  surveys: block(surveySummarySchema),
 });
 
-const unchanged = v.strictObject({ serverTime: instant });
+export type DashboardChanges = v.InferOutput<typeof changes>;
+export type DashboardReply = DashboardChanges | v.InferOutput<typeof unchanged>;
 
-export type DashboardContent = v.InferOutput<typeof content>;
-export type DashboardReply = DashboardContent | v.InferOutput<typeof unchanged>;
+type Request = { edition: string | null; held: string[]; feed: object | null };
 
-export const fetchDashboard = (knownHash: string | null): Promise<DashboardReply> =>
-  queryPublic<DashboardReply>(knownHash ? v.union([unchanged, content]) : content, (client) =>
-    client.rpc('dashboard', knownHash ? { known_hash: knownHash } : {}),
+export const fetchDashboard = (request: Request): Promise<DashboardReply> =>
+  queryPublic<DashboardReply>(request.edition ? v.union([unchanged, changes]) : changes, (client) =>
+    client.rpc('dashboard', request),
   );

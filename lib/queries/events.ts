@@ -1,11 +1,17 @@
-import { eventSchema, type CategoryFilter, type Period, type TownEvent } from '@/lib/rules/events/event';
+import {
+  eventSchema,
+  type CategoryFilter,
+  type EventSummary,
+  type Period,
+  type TownEvent,
+} from '@/lib/rules/events/event';
 import type { Page, Timed } from '@/lib/rules/listing';
 import { cursor, fetchPage } from './pages';
 
 export const fetchEvents = (
   period: Period,
   category: CategoryFilter,
-  after?: TownEvent,
+  after?: EventSummary,
 ): Promise<Timed<Page<TownEvent>>> =>
   fetchPage(eventSchema, `${period}_events`, {
     ...cursor(after, (event) => (period === 'upcoming' ? event.startsAt : event.endsAt)),

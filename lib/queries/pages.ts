@@ -5,7 +5,7 @@ import type { Page, Timed } from '@/lib/rules/listing';
 import { instant } from '@/lib/rules/values';
 import { queryPublic, type RunQuery } from './clients/publicClient';
 
-export const rawPage = v.object({ rows: v.array(v.unknown()), more: v.boolean() });
+const rawPage = v.object({ rows: v.array(v.unknown()), more: v.boolean() });
 
 const identified = v.object({ id: v.string() });
 
@@ -18,12 +18,14 @@ export function readableRows<Row>(schema: v.GenericSchema<unknown, Row>, rows: u
   });
 }
 
-export const readPage = <Item>(
+export const idsOf = (rows: unknown[]): string[] => readableRows(identified, rows).map(({ id }) => id);
+
+const readPage = <Item>(
   schema: v.GenericSchema<unknown, Item>,
   { rows, more }: v.InferOutput<typeof rawPage>,
 ): Page<Item> => ({
   items: readableRows(schema, rows),
-  ids: readableRows(identified, rows).map(({ id }) => id),
+  ids: idsOf(rows),
   rowCount: rows.length,
   more,
 });

@@ -1,7 +1,7 @@
-import { MINUTE } from '@/constants/durations';
+import { MINUTE, SECOND } from '@/constants/durations';
 import { asFailure } from './failure';
 
-export type ReadFailure = 'unreachable' | 'server' | 'app';
+export type ReadFailure = 'unreachable' | 'server' | 'outdated' | 'app';
 export type Problem = ReadFailure | 'offline' | 'slow';
 
 export type Freshness = {
@@ -10,13 +10,15 @@ export type Freshness = {
   problem: Problem | null;
 };
 
-const REFRESH_EVERY = MINUTE;
-const LONGEST_BACKOFF = 5 * MINUTE;
+const REFRESH_EVERY = 20 * SECOND;
+// With its jitter, still under a minute.
+const LONGEST_BACKOFF = 52 * SECOND;
 const RECENT = 2 * MINUTE;
 
 export function readFailureOf(error: unknown): ReadFailure {
   const failure = asFailure(error);
   if (failure.kind === 'app') return 'app';
+  if (failure.reason === 'outdated') return 'outdated';
   return failure.hasResponse ? 'server' : 'unreachable';
 }
 

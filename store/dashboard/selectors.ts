@@ -14,9 +14,13 @@ export const selectCount = (state: RootState, topic: Topic): number | null => bl
 /** The dashboard is as old as its oldest block. Blocks differ in age only when one could not be read. */
 export function selectDashboardFreshness(state: RootState): Freshness {
   const times = topics.flatMap((topic) => state[topic].summary?.checkedAt ?? []);
-  const hashes = new Set(topics.flatMap((topic) => state[topic].summary?.hash ?? []));
+  const editions = new Set(topics.flatMap((topic) => state[topic].summary?.edition ?? []));
   return {
     checkedAt: times.length > 0 ? Math.min(...times) : null,
-    problem: selectProblem(state, dashboardRead.key) ?? (hashes.size > 1 ? 'server' : null),
+    problem: selectProblem(state, dashboardRead.key) ?? (editions.size > 1 ? 'server' : null),
   };
 }
+
+/** Whether a check or the details that follow it are on their way. */
+export const selectAreTextsComing = (state: RootState): boolean =>
+  state.appState.isFetchingAhead || state.requests[dashboardRead.key]?.isPending === true;

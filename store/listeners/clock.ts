@@ -1,5 +1,5 @@
 import { MINUTE } from '@/constants/durations';
-import { clockTicked, selectNow } from '../core/clock';
+import { clockTicked } from '../core/clock';
 import type { AppStore, Unsubscribe } from '../types';
 import { unsubscribeAll, watch } from '../core/watch';
 
@@ -9,8 +9,8 @@ export function startClockListener(store: AppStore): Unsubscribe {
 
   function awaitNextMinute(): void {
     clearTimeout(timer);
-    const state = store.getState();
-    if (state.appState.isInForeground) timer = setTimeout(tick, MINUTE - (selectNow(state) % MINUTE));
+    const { appState, clock } = store.getState();
+    if (appState.isInForeground) timer = setTimeout(tick, MINUTE - ((clock.phoneTime + clock.offset) % MINUTE));
   }
 
   function tick(): void {

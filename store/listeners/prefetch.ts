@@ -1,18 +1,12 @@
-import { newsBodyRead, selectDashboardNewsIds, selectIsNewsBodyNeeded } from '../news/sources';
-import { load } from '../core/reads/load';
-import type { AppStore, Unsubscribe } from '../types';
 import { watch } from '../core/watch';
+import { fetchAhead } from '../dashboard/fetchAhead';
+import { dashboardRead } from '../dashboard/read';
+import type { AppStore, Unsubscribe } from '../types';
 
-/** Fetches the dashboard's articles ahead, so they open offline. */
-export function startPrefetchListener(store: AppStore): Unsubscribe {
-  function fetchMissing(): void {
-    const state = store.getState();
-
-    for (const id of selectDashboardNewsIds(state)) {
-      if (selectIsNewsBodyNeeded(state, id)) void store.dispatch(load(newsBodyRead(id)));
-    }
-  }
-
-  fetchMissing();
-  return watch(store, (state) => state.news.checkedAt, fetchMissing);
-}
+/** After each successful check, fetches what is missing for the dashboard's items to open offline. */
+export const startPrefetchListener = (store: AppStore): Unsubscribe =>
+  watch(
+    store,
+    (state) => dashboardRead.key in state.requests,
+    (isUnfinished) => isUnfinished || void store.dispatch(fetchAhead()),
+  );

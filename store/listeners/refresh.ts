@@ -8,7 +8,7 @@ import { load, loadOrRetry } from '../core/reads/load';
 import type { AppStore, Unsubscribe } from '../types';
 import { unsubscribeAll, watch } from '../core/watch';
 
-/** Refreshes the dashboard at launch, on foreground and reconnect, and every minute or so. Never in the background. */
+/** Refreshes the dashboard at launch, on foreground and reconnect, and every 20 s or so. Never in the background. */
 export function startRefreshListener(store: AppStore): Unsubscribe {
   const { dispatch, getState } = store;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -54,6 +54,16 @@ export function startRefreshListener(store: AppStore): Unsubscribe {
         );
         // The server is back, so whatever else failed can try again.
         if (!request && before?.failure) dispatch(refetchRequested());
+      },
+    ),
+    // Another read got through, so the check need not wait out its backoff.
+    watch(
+      store,
+      (state) => state.connection.checkFailure,
+      (failure) => {
+        const { requests, appState } = getState();
+        if (!failure && requests[dashboardRead.key]?.failure && appState.isInForeground)
+          void dispatch(load(dashboardRead));
       },
     ),
     () => clearTimeout(timer),

@@ -5,9 +5,15 @@ import { newsItemSchema } from '@/lib/rules/news/newsItem';
 import { bodySchema, type Body } from '@/lib/rules/richText/body';
 import { withinStorageBudget } from '@/lib/rules/storageBudget';
 import { createPersistedCollection } from '../core/collections/createCollection';
+import { fromVersion1 } from '../core/collections/fromVersion1';
 import type { StoredFormat } from '../core/storedFormat';
 
-export const news = createPersistedCollection('news', { schema: newsItemSchema, keptLists: [allNews] });
+export const news = createPersistedCollection('news', {
+  schema: newsItemSchema,
+  keptLists: [allNews],
+  version: 2,
+  migrations: { 2: fromVersion1({}) },
+});
 
 type BodiesState = { bodies: Body[] };
 

@@ -1,3 +1,4 @@
+import { dashboardTexts } from '@/constants/texts/dashboard';
 import { openApp, pass, reopenApp } from '../support/app';
 import { addAlert, addEvent, addNews, addSurvey, inDays, inHours } from '../support/content';
 import { faults, network } from '../support/network';
@@ -107,13 +108,30 @@ test.each([400, -400])(
     await openApp();
     await see('On now');
     await reopenApp({ meanwhile: () => network.setAirplaneMode(true) });
-    for (const text of ['On now', /Since .* · expected to end/, LAST_UPDATED]) await see(text);
+    for (const text of ['On now', /since .* · expected to end/, LAST_UPDATED]) await see(text);
+  },
+);
+
+test.each([-6, -72])(
+  'offline, with the clock moved by %d hours, a live outage does not become a planned one',
+  async (hours) => {
+    await addAlert();
+    await openApp();
+    await seeDashboard();
+    await reopenApp({
+      meanwhile() {
+        network.setAirplaneMode(true);
+        jest.setSystemTime(inHours(hours));
+      },
+    });
+    await see(/since \d/);
+    expect(texts(/Planned/)).toEqual([]);
   },
 );
 
 test.each([
   ['cut short', (text) => text.slice(0, -9)],
-  ['of another version', (text) => text.replace('"version":1', '"version":0')],
+  ['of another version', (text) => text.replace(/"version":\d+/, '"version":99')],
   ['of another shape', (text) => text.replaceAll('"title"', '"name"')],
 ])('a saved copy that is %s is dropped and fetched again', async (_name, spoil) => {
   await addAlert();
@@ -140,13 +158,19 @@ test('an unknown alert type shows as "other", and a bad row or block takes nothi
   network.spoil(
     'dashboard',
     faults.rewrite((reply) => {
-      reply.alerts.current.rows[0].type = 'weather';
-      reply.alerts.current.rows[1].starts_at = 'soon';
+      reply.alerts.rows[0].type = 'weather';
+      reply.alerts.rows[1].starts_at = 'soon';
       reply.events = 'broken';
     }),
   );
   await openApp();
 
   await seeLabel(/^Critical, Flood, .*, Other, Active$/);
-  for (const text of ['1 more alert in the full list', 'Couldn’t check for events', 'Budget adopted']) await see(text);
+  for (const text of [
+    dashboardTexts.alerts.incomplete,
+    '1 more alert in the full list',
+    'Couldn’t check for events',
+    'Budget adopted',
+  ])
+    await see(text);
 });

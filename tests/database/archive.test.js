@@ -39,7 +39,10 @@ const CALLS = {
   ],
   resident: ['my_reports()', 'private.has_room_for_photo()'],
   dispatcher: ['inbox(true)', 'inbox(false)', 'my_reports()'],
-  editor: [...topics.map((topic) => `staff_items('${topic}')`), 'pictures_to_remove()'],
+  editor: [
+    ...topics.flatMap((topic) => [`staff_items('${topic}')`, `staff_live_items('${topic}')`]),
+    'pictures_to_remove()',
+  ],
 };
 
 // Postgres may choose another plan at each size.

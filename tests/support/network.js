@@ -1,3 +1,4 @@
+import { ReadableStream } from 'node:stream/web';
 import { emit, phone } from './phone';
 
 const cutOff = () => Promise.reject(new TypeError('Network request failed'));
@@ -7,7 +8,21 @@ export const faults = {
   cutOff,
   loseReply: (send) => send().then(cutOff),
   hang: () => new Promise(() => {}),
-  stall: async () => Object.assign(Response.json({}), { json: faults.hang, text: faults.hang }),
+  stall: async () => new Response(new ReadableStream(), { headers: { 'content-type': 'application/json' } }),
+  /** The reply comes in pieces, with a pause before each. */
+  trickle: (pieces, pause) => async (send) => {
+    const bytes = new Uint8Array(await (await send()).arrayBuffer());
+    const size = Math.ceil(bytes.length / pieces);
+    async function* slowly() {
+      for (let from = 0; from < bytes.length; from += size) {
+        await new Promise((resolve) => setTimeout(resolve, pause));
+        yield bytes.subarray(from, from + size);
+      }
+    }
+    const source = slowly();
+    const pull = (stream) => source.next().then(({ done, value }) => (done ? stream.close() : stream.enqueue(value)));
+    return new Response(new ReadableStream({ pull }));
+  },
   serverError: async () => Response.json({ message: 'raw server words' }, { status: 500 }),
   hotspot: async () => new Response('<html>Accept our terms</html>', { headers: { 'content-type': 'text/html' } }),
   rewrite: (change) => async (send) => {

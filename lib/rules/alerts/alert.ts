@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Revision } from '../marks';
-import { instant } from '../values';
+import { digest, instant } from '../values';
 
 export const alertTypes = ['outage', 'fault', 'disruption', 'other'] as const;
 /** Least serious first. */
@@ -16,7 +16,7 @@ const change = <Value>(
 ): v.OptionalSchema<v.GenericSchema<unknown, Change<Value>>, undefined> =>
   v.optional(v.object({ from: value, to: value }) as v.GenericSchema<unknown, Change<Value>>);
 
-const timelineEntrySchema = v.object({
+export const timelineEntrySchema = v.object({
   status,
   note: v.nullable(v.string()),
   at: instant,
@@ -31,37 +31,39 @@ const timelineEntrySchema = v.object({
   ),
 });
 
-const sentAlertSchema = v.object({
+export const alertSummarySchema = v.object({
   id: v.string(),
+  digest,
   type: v.fallback(v.picklist(alertTypes), 'other'),
   severity,
   title: v.string(),
-  description: v.string(),
   area: v.string(),
   startsAt: instant,
   expectedEndAt: v.nullable(instant),
   status,
   resolvedAt: v.nullable(instant),
+  publishedAt: instant,
+  /** Moves with a note too. */
   updatedAt: instant,
-  /** Oldest first. */
-  timeline: v.array(timelineEntrySchema),
+  latestNote: v.nullable(v.object({ text: v.string(), at: instant, status })),
 });
 
-export const alertSchema = v.pipe(
-  sentAlertSchema,
-  v.transform((alert) => {
-    const noted = alert.timeline.findLast(({ note }) => note);
-    return {
-      ...alert,
-      publishedAt: alert.timeline[0]?.at ?? alert.updatedAt,
-      updatedAt: Math.max(alert.updatedAt, alert.timeline.at(-1)?.at ?? 0),
-      latestNote: noted?.note ? { text: noted.note, at: noted.at, status: noted.status } : null,
-    };
-  }),
-);
+export const alertSchema = v.object({
+  ...alertSummarySchema.entries,
+  description: v.string(),
+  /** Oldest first. */
+  timeline: v.array(timelineEntrySchema),
+  /** Tells the server which description and entries are held, so that it sends only later ones. */
+  textMark: v.optional(v.string()),
+  /** Whether older entries were left out to fit the phone's storage. */
+  isShortened: v.optional(v.boolean()),
+});
+
+export const withLastEntries = (alert: Alert, count: number): Alert =>
+  alert.timeline.length > count ? { ...alert, timeline: alert.timeline.slice(-count), isShortened: true } : alert;
 
 export type Alert = v.InferOutput<typeof alertSchema>;
-export type AlertSummary = Omit<Alert, 'description' | 'timeline'>;
+export type AlertSummary = v.InferOutput<typeof alertSummarySchema>;
 export type TimelineEntry = v.InferOutput<typeof timelineEntrySchema>;
 
 export const alertRevision = ({ id, publishedAt, updatedAt }: AlertSummary): Revision => ({

@@ -1,5 +1,5 @@
 import { DAY } from '@/constants/durations';
-import { latestFirst, type Listing } from '../listing';
+import { byId, latestFirst, type Listing } from '../listing';
 import { severities, type AlertSummary } from './alert';
 
 const mostSevereFirst = (first: AlertSummary, second: AlertSummary): number =>
@@ -12,6 +12,19 @@ export const currentAlerts: Listing<AlertSummary> = {
   includes: (alert) => alert.status !== 'resolved',
   compare: (first, second) => mostSevereFirst(first, second) || newestFirst(first, second),
 };
+
+const isLive = ({ severity, startsAt }: AlertSummary, now: number): boolean =>
+  startsAt <= now + (severity === 'critical' ? DAY : 0);
+
+/** The order in which the server picks current alerts for the dashboard, at that moment. */
+export const alertsByUrgency = (now: number): Listing<AlertSummary> => ({
+  ...currentAlerts,
+  compare: (first, second) =>
+    Number(isLive(second, now)) - Number(isLive(first, now)) ||
+    mostSevereFirst(first, second) ||
+    (isLive(first, now) ? second.updatedAt - first.updatedAt : first.startsAt - second.startsAt) ||
+    byId(first, second),
+});
 
 const resolvedWithin = (days: number): Listing<AlertSummary> => ({
   key: `alerts/resolved/${days}`,

@@ -4,14 +4,17 @@ import type { Listing } from '../listing';
 /** What the last dashboard reply said of one topic. It is stored with that topic's items, so the two cannot part. */
 export const summarySchema = v.object({
   /** Null once the items are no longer exactly as that reply left them. */
-  hash: v.nullable(v.string()),
+  edition: v.nullable(v.string()),
   checkedAt: v.number(),
+  /** When anything of this topic last changed on the server, on the dashboard or not. */
+  changedAt: v.number(),
   /** The server's count. */
   total: v.number(),
   /** Whether every counted item is on the phone. */
   isComplete: v.boolean(),
   /** Whether the reply held a row that this app could not read. */
-  hasUnreadable: v.optional(v.boolean(), false),
+  hasUnreadable: v.boolean(),
+  /** The most urgent first. */
   ids: v.array(v.string()),
 });
 

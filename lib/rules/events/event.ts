@@ -1,22 +1,24 @@
 import * as v from 'valibot';
-import { instant } from '../values';
+import { digest, instant } from '../values';
 
 export const eventCategories = ['cultural', 'social', 'sporting'] as const;
 
-export const eventSchema = v.object({
+export const eventSummarySchema = v.object({
   id: v.string(),
+  digest,
   title: v.string(),
   category: v.picklist(eventCategories),
-  description: v.string(),
   startsAt: instant,
   endsAt: instant,
   venue: v.string(),
   imageKey: v.nullable(v.string()),
-  publishedAt: v.nullish(instant, 0),
-  updatedAt: v.optional(instant, 0),
+  publishedAt: instant,
+  updatedAt: instant,
 });
 
+export const eventSchema = v.object({ ...eventSummarySchema.entries, description: v.string() });
+
 export type TownEvent = v.InferOutput<typeof eventSchema>;
-export type EventSummary = Omit<TownEvent, 'description'>;
+export type EventSummary = v.InferOutput<typeof eventSummarySchema>;
 export type CategoryFilter = TownEvent['category'] | 'all';
 export type Period = 'upcoming' | 'past';

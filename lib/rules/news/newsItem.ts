@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import type { Revision } from '../marks';
-import { instant } from '../values';
+import { digest, instant } from '../values';
 
 export const newsKinds = ['article', 'announcement', 'news'] as const;
 
 export const newsItemSchema = v.object({
   id: v.string(),
+  digest,
   kind: v.fallback(v.picklist(newsKinds), 'news'),
   title: v.string(),
   coverKey: v.nullable(v.string()),

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { instant } from '../values';
+import { digest, instant } from '../values';
 
 export const surveyKinds = ['survey', 'consultation'] as const;
 const questionTypes = ['single', 'multi', 'scale', 'text'] as const;
@@ -12,28 +12,29 @@ export const questionSchema = v.object({
   required: v.boolean(),
 });
 
-const sentSurveySchema = v.object({
+export const surveySummarySchema = v.object({
   id: v.string(),
+  digest,
   title: v.string(),
   kind: v.fallback(v.picklist(surveyKinds), 'survey'),
-  description: v.string(),
   opensAt: instant,
   closesAt: instant,
   status: v.picklist(['open', 'closed']),
   resultsPublic: v.boolean(),
-  publishedAt: v.nullish(instant, 0),
-  updatedAt: v.optional(instant, 0),
+  publishedAt: instant,
+  updatedAt: instant,
+  questionCount: v.number(),
+});
+
+export const surveySchema = v.object({
+  ...surveySummarySchema.entries,
+  description: v.string(),
   questions: v.array(questionSchema),
 });
 
-export const surveySchema = v.pipe(
-  sentSurveySchema,
-  v.transform((survey) => ({ ...survey, questionCount: survey.questions.length })),
-);
-
 export type Question = v.InferOutput<typeof questionSchema>;
 export type Survey = v.InferOutput<typeof surveySchema>;
-export type SurveySummary = Omit<Survey, 'description' | 'questions'>;
+export type SurveySummary = v.InferOutput<typeof surveySummarySchema>;
 
 export const hasOptions = (type: Question['type']): boolean => type === 'single' || type === 'multi';
 

@@ -5,16 +5,17 @@ import { applyNow, reload, type Read } from '../reads/load';
 import type { Thunk } from '../../types';
 import type { Collection } from './createCollection';
 
-export type ItemSource<Item> = {
+/** `Item` is what the collection lists: the whole item, or its summary. */
+export type ItemSource<Whole, Item = Whole> = {
   collection: Collection<Item>;
   ownerId?: string;
-  fetch: (id: string) => Promise<Timed<Page<Item>>>;
+  fetch: (id: string) => Promise<Timed<Page<Whole>>>;
 };
 
-export const itemRead = <Item extends Identified>(
-  { collection, ownerId, fetch }: ItemSource<Item>,
+export const itemRead = <Whole extends Item, Item extends Identified = Whole>(
+  { collection, ownerId, fetch }: ItemSource<Whole, Item>,
   id: string,
-): Read<Timed<Page<Item>>> => ({
+): Read<Timed<Page<Whole>>> => ({
   key: [collection.name, id, ownerId].join('/'),
   ownerId,
   fetch: () => fetch(id),

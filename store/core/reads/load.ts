@@ -1,6 +1,7 @@
 import { SECOND } from '@/constants/durations';
 import { logError } from '@/lib/device/log';
 import { readFailureOf, type Problem } from '@/lib/rules/freshness';
+import { retryRequested } from '../appState';
 import { clockCorrected } from '../clock';
 import type { RootState, Thunk } from '../../types';
 import { readFailed, readSlowed, readStarted, readSucceeded } from './requests';
@@ -80,8 +81,17 @@ export const loadOrRetry =
   async (dispatch, _getState, { inFlight }) =>
     (await inFlight.get(read.key)) || dispatch(load(read));
 
+/** Someone asked for it, so whatever else waits or has failed tries again too. */
+export const loadOnRequest =
+  (read: Read): Thunk<Promise<boolean>> =>
+  (dispatch) => {
+    const request = dispatch(load(read));
+    dispatch(retryRequested());
+    return request;
+  };
+
 export function selectProblem(state: RootState, key: string): Problem | null {
   const request = state.requests[key];
   if (state.connection.isOffline) return 'offline';
-  return request?.failure ?? (request?.isSlow ? 'slow' : null);
+  return request?.failure ?? state.connection.checkFailure ?? (request?.isSlow ? 'slow' : null);
 }

@@ -65,7 +65,7 @@ export const tables = {
   ...content('news_items', addNews, { status: 'archived' }, { title: 'New', kind: 'news' }),
   ...content('surveys', addSurvey, { opens_at: inDays(1) }, { title: 'New', closes_at: inDays(1) }),
   'table alert_status_changes': {
-    ...onRow('alert_status_changes', 'a live alert’s', () => addAlert(), { note: 'x' }, [ANYONE], 'alert_id'),
+    ...onRow('alert_status_changes', 'a live alert’s', () => addAlert(), { note: 'x' }, [EDITOR], 'alert_id'),
     ...onRow(
       'alert_status_changes',
       'an old alert’s',
@@ -80,7 +80,7 @@ export const tables = {
     })),
   },
   'table questions': {
-    ...onRow('questions', 'an open survey’s', () => addSurvey(), { text: 'x' }, [ANYONE], 'survey_id'),
+    ...onRow('questions', 'an open survey’s', () => addSurvey(), { text: 'x' }, [EDITOR], 'survey_id'),
     ...onRow('questions', 'a draft’s', () => addSurvey(draft), { text: 'x' }, [EDITOR, EDITOR, EDITOR], 'survey_id'),
     'insert in a draft': insert('questions', EDITOR, async () => ({
       survey_id: await idOf(addSurvey(draft)),

@@ -1,9 +1,10 @@
 import { addAlert, addEvent, addNews, addSurvey, inDays } from '../../content';
 import { aDraft, rpc, sqlFunction } from '../attempts';
-import { ANYONE, EDITOR, idOf } from '../scene';
+import { ANYONE, EDITOR, NOBODY, idOf } from '../scene';
 
 const resultsOf = (who, ...state) =>
   rpc('survey_results', who, async (scene) => ({ survey: await idOf(scene.answeredSurvey(...state)) }));
+const detailsOf = async (alert) => ({ wanted: [{ topic: 'alerts', id: await idOf(alert) }] });
 const listing = (name, add) => sqlFunction(name, ANYONE, () => add().then(() => ({})));
 
 export const functions = {
@@ -16,8 +17,12 @@ export const functions = {
   ...listing('open_surveys', addSurvey),
   ...listing('closed_surveys', () => addSurvey({ status: 'closed' })),
   'function content_item': {
-    'a draft': rpc('content_item', EDITOR, aDraft),
+    'a draft': rpc('content_item', NOBODY, aDraft),
     'a live one': rpc('content_item', ANYONE, async () => ({ topic: 'news', item_id: await idOf(addNews()) })),
+  },
+  'function content_details': {
+    'a draft': rpc('content_details', NOBODY, () => detailsOf(addAlert({ status: 'draft' }))),
+    'a live one': rpc('content_details', ANYONE, () => detailsOf(addAlert())),
   },
   'function survey_results': {
     'closed and public': resultsOf(ANYONE, 'closed'),
