@@ -9,7 +9,7 @@ const layers = ['app', 'components', 'hooks', 'store', 'lib/queries', 'lib/devic
 // The same within the store. Its set-up files are on top, and any of its folders may import store/types.ts.
 const storeLayers = [
   ...['startListeners.ts', 'backgroundCheck.ts', 'createStore.ts', 'slices.ts', 'listeners'],
-  ...['staff', 'push', 'dashboard', 'seen', 'streets', 'outbox', 'reports', 'responses'],
+  ...['staff', 'dashboard', 'push', 'seen', 'streets', 'outbox', 'reports', 'responses'],
   ...['surveys', 'pages', 'calendar', 'news', 'events', 'alerts', 'drafts', 'toasts', 'account'],
   'core',
 ].map((name) => `store/${name}`);
