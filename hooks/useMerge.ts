@@ -27,6 +27,7 @@ export const withBase = <Fields extends FieldValues>(fields: Fields): Fields => 
 /**
  * Keeps a form that began `withBase` on top of `saved`, the server's latest version of its fields.
  * The form then always shows what will be saved, and the save names the version that `saved` came from.
+ * After a save, reset the form `withBase` the result, or it would merge that save as another writer's.
  */
 export function useMerge<Fields extends FieldValues>(
   typedForm: UseFormReturn<Fields>,
@@ -35,7 +36,6 @@ export function useMerge<Fields extends FieldValues>(
 ): Merge {
   const form = typedForm as UseFormReturn;
   const [base, taken]: [FieldValues, string[]] = useWatch({ control: form.control, name: ['base', 'taken'] });
-  const conflicts = saved ? Object.keys(changedFields(base, saved)) : [];
 
   // Mine as it would be stored, so a trailing space is no change.
   const versions = (): Versions<FieldValues> => ({
@@ -43,6 +43,8 @@ export function useMerge<Fields extends FieldValues>(
     mine: v.safeParse(schema, form.getValues()).output as FieldValues,
     theirs: saved ?? base,
   });
+
+  const conflicts = saved && !isEqual(base, saved) ? Object.keys(changedFields(rebase(versions()).base, saved)) : [];
 
   function show(changes: FieldValues): void {
     const values = { ...form.getValues(), ...changes };

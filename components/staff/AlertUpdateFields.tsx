@@ -5,6 +5,7 @@ import { alertMoves } from '@/lib/rules/alerts/transitions';
 import { notifies, type Drafts } from '@/lib/rules/staff/drafts';
 import { ChipsField } from '../form/ChoiceFields';
 import { TextField } from '../form/TextField';
+import { Headline } from '../ui/Headline';
 import { Toggle } from '../ui/Toggle';
 
 const { fields, statuses } = staffTexts;
@@ -16,6 +17,7 @@ export function AlertUpdateFields({ saved }: { saved: Drafts['alerts'] }): React
   const offered = [saved.status, ...alertMoves[saved.status as keyof typeof alertMoves]];
   return (
     <>
+      <Headline title={saved.title} />
       <ChipsField
         name="status"
         label={fields.status}

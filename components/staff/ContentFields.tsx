@@ -10,10 +10,10 @@ import { ChipsField, ToggleField } from '../form/ChoiceFields';
 import { TextField } from '../form/TextField';
 import { TimeField } from '../form/TimeField';
 import { BodyField } from './BodyField';
+import { DraftSurveyPreview } from './DraftSurveyPreview';
 import { EventTimesField } from './EventTimesField';
 import { PictureField } from './PictureField';
 import { QuestionsField } from './QuestionsField';
-import { SurveyPreview } from './SurveyPreview';
 import { WithPreview } from './WithPreview';
 
 const { fields } = staffTexts;
@@ -60,7 +60,7 @@ export const contentFields: Record<Subject, ReactElement> = {
       <StartField name="opensAt" label={fields.opensAt} />
       <TimeField name="closesAt" label={fields.closesAt} />
       <ToggleField name="resultsPublic" label={fields.resultsPublic} />
-      <WithPreview name="questions" preview={<SurveyPreview />}>
+      <WithPreview name="questions" preview={<DraftSurveyPreview />}>
         <QuestionsField />
       </WithPreview>
     </>

@@ -17,7 +17,8 @@ const atHour = (day: number, hour: number): number => dayjs(day).startOf('day').
 export function EventTimesField(): ReactElement {
   const start = useController<Span>({ name: 'startsAt' });
   const end = useController<Span>({ name: 'endsAt' });
-  const [startsAt, endsAt] = [start.field.value, end.field.value];
+  // A stored draft has null where a date was half typed.
+  const [startsAt, endsAt] = [start.field.value ?? NaN, end.field.value ?? NaN];
   const days = wholeDaysOf({ startsAt, endsAt });
   const lastDay = endsAt - 1;
 

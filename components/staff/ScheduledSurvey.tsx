@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { staffTexts } from '@/constants/texts/staff';
 import type { Drafts } from '@/lib/rules/staff/drafts';
 import { fullMoment } from '@/lib/rules/timeLabels';
+import { SurveyPreview } from '../surveys/SurveyPreview';
 import { Card } from '../ui/Card';
 import { DangerButton } from '../ui/DangerButton';
 import { Fact } from '../ui/Fact';
 import { Headline } from '../ui/Headline';
 import { Pill } from '../ui/Pill';
 import { Scroll } from '../ui/Scroll';
-import { QuestionsPreview } from './SurveyPreview';
 
 type Props = { survey: Drafts['surveys']; onUnschedule: () => Promise<unknown> };
 
@@ -31,6 +31,6 @@ export const ScheduledSurvey = ({ survey, onUnschedule }: Props): ReactElement =
       onConfirm={onUnschedule}
       doneText={staffTexts.unscheduled}
     />
-    <QuestionsPreview questions={survey.questions} />
+    <SurveyPreview questions={survey.questions} />
   </Scroll>
 );

@@ -20,7 +20,7 @@ test('a survey is built as a draft, has a preview, needs two options to open, an
 
   await type('Options of question 1', ' School \r\n\r\nLibrary\r\n');
   await tap('Preview');
-  await tap('Library');
+  await seeLabel('Library');
   expect(labels(/^(School|Library|Question 1)$/)).toEqual(['School', 'Library']);
   await publish();
   await tap(/^Bus stop, Open/);

@@ -1,7 +1,7 @@
 import { alertTexts } from '@/constants/texts/alerts';
 import { staffTexts } from '@/constants/texts/staff';
 import { eventTiming } from '../events/labels';
-import { dotted } from '../phrases';
+import { capitalised, dotted } from '../phrases';
 import { ageLabel, dateLabel, datedMoment, momentLabel } from '../timeLabels';
 import type { ContentStatus, StaffItem } from './staffItem';
 
@@ -30,6 +30,6 @@ function timing({ topic, startsAt, endsAt }: StaffItem, now: number): string | n
 /** What tells a row from its neighbours. The place is last, since a long one is clipped. */
 export const staffCaption = (item: StaffItem, now: number): string =>
   dotted(
-    (item.status !== 'resolved' && timing(item, now)) || staffTexts.changed(ageLabel(item.updatedAt, now)),
+    capitalised((item.status !== 'resolved' && timing(item, now)) || staffTexts.changed(ageLabel(item.updatedAt, now))),
     item.place?.replace(/\s*\n\s*/g, ', '),
   );

@@ -1,1 +1,0 @@
-export { DeclarationEditorScreen } from './PageEditorScreen';
