@@ -1,6 +1,7 @@
 import { pushService } from '@/lib/device/pushService';
 import { checkNow } from './listeners/push';
 import { sendDueReports } from './outbox/send';
+import { backoffReset } from './outbox/slice';
 import { followUpFeed } from './push/feed';
 import { receivePush } from './push/receive';
 import { syncBackgroundSchedule } from './push/schedule';
@@ -20,6 +21,7 @@ export async function checkInBackground({ dispatch, allRestored, saveNow }: AppS
     // Without the server a report would only use up its attempts.
     if (!(await dispatch(checkNow()))) return false;
     await saveNow();
+    dispatch(backoffReset());
     await Promise.all([dispatch(followUpFeed(checkNow())), dispatch(sendDueReports())]);
     await dispatch(syncBackgroundSchedule());
     return true;

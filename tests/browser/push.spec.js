@@ -1,10 +1,14 @@
 import { button, choice, expect, field, shown, signIn, test } from '../support/browser/fixtures';
+import { inspect } from '../support/browser/inspection';
+import { addAlert } from '../support/content';
 import { column, person } from '../support/town';
 
 const WITHIN_A_MINUTE = { timeout: 60_000 };
+// Waiting behind the others would take 50 s more.
+const AT_THE_NEXT_CHECK = { timeout: 40_000 };
 const banner = (page) => page.getByRole('status').getByRole('button').first();
 
-test('2. Publishing an alert', async ({ page: resident, otherPage: editor }) => {
+test('2. Publishing an alert, which goes ahead of five lesser ones', async ({ page: resident, otherPage: editor }) => {
   await resident.goto('/notifications');
   await resident.getByRole('switch', { name: 'Alerts', exact: true }).click();
   await expect.poll(() => column('select topics from devices')).toEqual([['alerts']]);
@@ -12,12 +16,16 @@ test('2. Publishing an alert', async ({ page: resident, otherPage: editor }) => 
   await signIn(editor, await person('editor'));
   for (const name of ['Staff panel', 'Manage alerts', 'New alert']) await button(editor, name).click();
   await field(editor, 'Title').fill('Burst main');
-  await field(editor, 'Area').fill('Old Town');
+  await field(editor, 'Area').fill(`Old Town${', Mill Street 1–47'.repeat(50)}`);
   await field(editor, 'Description').fill('The supply is off.');
   for (const name of ['Critical', 'Outage']) await choice(editor, name).click();
+  for (let count = 1; count <= 5; count += 1) await addAlert({ title: `Road works ${count}`, severity: 'info' });
   for (const name of ['Publish', 'Publish now']) await button(editor, name).click();
 
-  await expect(banner(resident)).toHaveAccessibleName('Burst main, Critical alert, Active, Old Town', WITHIN_A_MINUTE);
+  await expect(banner(resident)).toHaveAccessibleName(/^Burst main, Critical alert, Old Town/, AT_THE_NEXT_CHECK);
+  await inspect(resident, 'critical-banner');
+  // The area is long, and the banner still leaves most of the screen free.
+  expect((await banner(resident).boundingBox()).height).toBeLessThan(130);
   await banner(resident).click();
   await expect(shown(resident, 'The supply is off.')).toBeVisible();
   await expect(resident).toHaveURL(`/alerts/${await column('select id from alerts')}`);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { addAlert, addEvent, addNews, addSurvey, fileReport, inDays, setStatus } from '../support/content';
 import { device, notify } from '../support/feed';
@@ -71,6 +72,21 @@ test('a scheduled survey that is withdrawn or moved is announced once, when it r
   expect(await phone.titles()).toEqual(['The park']);
   await sql(`update surveys set title = 'The new park'`);
   expect([await phone.titles(), await sql('select from private.push_records')]).toEqual([[], []]);
+});
+
+test('a change in SQL joins the timeline, and notifies if the alert is critical or the manual’s settings say so', async () => {
+  await addAlert({ title: 'Fire', severity: 'critical' });
+  await addAlert();
+  await notify();
+  const phone = await device(['alerts']);
+  await sql(`update alerts set area = 'Old Town'`);
+  expect(await phone.titles()).toEqual(['Fire']);
+  const moved = { area: { from: 'Mill Street', to: 'Old Town' } };
+  expect(await column(`select changes from alert_status_changes where changes <> '{}'`)).toEqual([moved, moved]);
+
+  await sql(readFileSync('docs/notifications.md', 'utf8').match(/```sql\n([^`]+)```/)[1]);
+  await notify();
+  expect((await phone.read()).entries).toMatchObject([{ title: 'No water', note: 'Tankers are at the market.' }]);
 });
 
 test('a table with no topic is not announced as a survey', async () => {
