@@ -1,8 +1,9 @@
 import { pushService } from '@/lib/device/pushService';
-import { checkNow } from './listeners/push';
+import { checkNow } from './dashboard/check';
+import { fetchAhead } from './dashboard/fetchAhead';
 import { sendDueReports } from './outbox/send';
 import { backoffReset } from './outbox/slice';
-import { followUpFeed } from './push/feed';
+import { feedTaken, followUpFeed } from './push/feed';
 import { receivePush } from './push/receive';
 import { syncBackgroundSchedule } from './push/schedule';
 import { syncRegistration } from './push/subscriptions';
@@ -20,9 +21,14 @@ export async function checkInBackground({ dispatch, allRestored, saveNow }: AppS
     void dispatch(syncRegistration());
     // Without the server a report would only use up its attempts.
     if (!(await dispatch(checkNow()))) return false;
+    // The system may end the task at any moment, so each step is stored before the next.
+    await dispatch(feedTaken());
     await saveNow();
+    await dispatch(followUpFeed(checkNow()));
+    await saveNow();
+    await dispatch(fetchAhead());
     dispatch(backoffReset());
-    await Promise.all([dispatch(followUpFeed(checkNow())), dispatch(sendDueReports())]);
+    await dispatch(sendDueReports());
     await dispatch(syncBackgroundSchedule());
     return true;
   } finally {

@@ -3,7 +3,6 @@ import { payloadSchema } from '@/lib/rules/push/payload';
 import type { Topic } from '@/lib/rules/topics';
 import { callFunction } from './clients/functions';
 import { queryAs } from './clients/privateClient';
-import { queryPublic } from './clients/publicClient';
 import { readableRows } from './pages';
 
 /** The feed's part of the dashboard's request, as the database reads it. */
@@ -28,9 +27,6 @@ export type Feed = v.InferOutput<typeof feedSchema>;
 
 /** The feed's part of the dashboard's reply. Null when there is nothing new. */
 export const parseFeed = (part: unknown): Feed | null => v.parse(v.nullable(feedSchema), part ?? null);
-
-export const fetchFeed = (feed: FeedRequest | null): Promise<unknown> =>
-  queryPublic(v.unknown(), (client) => client.rpc('read_feed', { feed }));
 
 /** Null unless the device is registered to this user. */
 export const fetchPersonalFeed = (

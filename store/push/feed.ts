@@ -32,20 +32,28 @@ const takeEntries =
 
 /** For every successful check, once its alerts are in the store. Safe to repeat, and uses no network. */
 export const takeFeed =
-  (request: FeedRequest | null, reply: unknown): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  (request: FeedRequest | null, reply: unknown): Thunk =>
+  (dispatch, getState) => {
     if (!selectIsPushRestored(getState())) return;
     let feed: Feed | null = null;
-    await dispatch(
+    void dispatch(
       inTurn(SHOW_BANNERS, async () => {
         feed = parseFeed(reply);
-        if (feed && request?.after === getState().push.topicsCursor) await dispatch(takeEntries(feed));
+        if (feed) await dispatch(takeEntries(feed));
       }),
     );
-    await dispatch(inTurn(SHOW_BANNERS, matchBannersToAlerts()));
-    const { isRegistered = request !== null, isOverdue = false }: Partial<Feed> = feed ?? {};
-    dispatch(pushChanged({ lastCheck: { hadFeed: isRegistered, isOverdue } }));
+    // A turn of its own, so that a critical alert shows even if the feed cannot be read.
+    void dispatch(
+      inTurn(SHOW_BANNERS, async () => {
+        await dispatch(matchBannersToAlerts());
+        const hadFeed = feed?.isRegistered ?? request !== null;
+        dispatch(pushChanged({ lastCheck: { hadFeed, isOverdue: feed?.isOverdue ?? false } }));
+      }),
+    );
   };
+
+/** Resolves once the banners of every check so far are shown. */
+export const feedTaken = (): Thunk<Promise<unknown>> => inTurn(SHOW_BANNERS, async () => undefined);
 
 const readPersonalFeed = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const userId = selectUserId(getState());
@@ -78,6 +86,6 @@ export const followUpFeed = (check: Thunk<Promise<unknown>>): Thunk<Promise<bool
       lastCheck?.isOverdue && sendDueNotifications(),
     ]);
     const canNowRead = !lastCheck?.hadFeed && isRegistered && selectFeedRequest(getState()) !== null;
-    if (hasSent || canNowRead) await dispatch(check);
+    if (hasSent || canNowRead) await dispatch(check).then(() => dispatch(feedTaken()));
     await dispatch(readPersonalFeed());
   });

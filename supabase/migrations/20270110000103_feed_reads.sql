@@ -32,6 +32,8 @@ declare
 begin
   select coalesce((select position from private.push_feed order by position desc limit 1), 0),
     exists (select from private.push_records where due_at < now() - interval '3 seconds')
+      -- The table is nearly always empty, and looking costs less than the call.
+      or (exists (select from private.past_respondents) and private.has_expired_respondents())
   into feed_end, is_overdue;
   if feed_end = (request ->> 'after')::bigint and not is_overdue then
     return null;
@@ -67,6 +69,3 @@ grant execute on function private.read_feed to anon, authenticated, service_role
 grant execute on function public.read_personal_feed to authenticated;
 
 drop function public.read_push_feed;
-
-create function public.read_feed(feed jsonb) returns jsonb language sql stable return private.read_feed(feed);
-grant execute on function public.read_feed to anon, authenticated;
