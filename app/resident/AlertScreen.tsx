@@ -7,6 +7,6 @@ import { ItemScreen } from '../navigation/ItemScreen';
 
 export const AlertScreen = ({ id }: ScreenProps<'alert'>): ReactElement => (
   <ItemScreen title={alertTexts.title} source={alertSource} id={id}>
-    {(alert) => <AlertDetail alert={alert} />}
+    {(alert) => <AlertDetail alert={alert} details={alert} />}
   </ItemScreen>
 );

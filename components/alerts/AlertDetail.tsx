@@ -4,17 +4,15 @@ import { alertTexts } from '@/constants/texts/alerts';
 import { useAlertLabels } from '@/hooks/useAlertLabels';
 import { useClearMark } from '@/hooks/useClearMark';
 import { useShownAlerts } from '@/hooks/useShownAlerts';
-import type { Alert } from '@/lib/rules/alerts/alert';
+import type { Alert, AlertSummary } from '@/lib/rules/alerts/alert';
 import { fullTiming } from '@/lib/rules/alerts/labels';
 import { dotted } from '@/lib/rules/phrases';
 import { alertRevision } from '@/lib/rules/revisions';
-import { fullMoment } from '@/lib/rules/timeLabels';
 import { Caption } from '../ui/Caption';
-import { Card } from '../ui/Card';
-import { Fact } from '../ui/Fact';
 import { Headline } from '../ui/Headline';
 import { LinkedText } from '../ui/LinkedText';
 import { Text } from '../ui/Text';
+import { AlertFacts } from './AlertFacts';
 import { AlertPills } from './AlertPills';
 import { AlertTimeline } from './AlertTimeline';
 
@@ -42,14 +40,18 @@ const LastWord = ({
   </View>
 );
 
+type Props = {
+  alert: AlertSummary;
+  /** Missing on a slow link, where the rest is shown first. */
+  details?: Pick<Alert, 'description' | 'timeline'>;
+};
+
 /** Leads with the town's last word, which may correct the description. */
-export function AlertDetail({ alert }: { alert: Alert }): ReactElement {
-  const { resolvedAt, expectedEndAt } = alert;
-  const isResolved = resolvedAt !== null;
+export function AlertDetail({ alert, details }: Props): ReactElement {
+  const isResolved = alert.status === 'resolved';
   const labels = useAlertLabels(alert);
-  const { note, area } = labels;
-  const { facts } = alertTexts;
-  useClearMark(alertRevision(alert));
+  const { note } = labels;
+  useClearMark(details ? alertRevision(alert) : null);
   useShownAlerts(isResolved ? [] : [alert]);
 
   return (
@@ -58,40 +60,25 @@ export function AlertDetail({ alert }: { alert: Alert }): ReactElement {
         <Headline
           pills={<AlertPills alert={alert} labels={{ ...labels, mark: null }} saysActive />}
           title={alert.title}
-          caption={dotted(alertTexts.types[alert.type], !isResolved && fullTiming(alert, labels))}
+          caption={dotted(
+            alert.type !== 'other' && alertTexts.types[alert.type],
+            !isResolved && fullTiming(alert, labels),
+          )}
         />
         {isResolved ? (
           <LastWord tone="good" title={labels.start} text={note?.text ?? alertTexts.isOver} />
         ) : (
           note && <LastWord tone={alert.severity} title={alertTexts.latest(note.when)} text={note.text} />
         )}
-        {!!alert.description && (
-          <View>
-            <Caption text={(isResolved || note !== null) && alertTexts.original} />
-            <LinkedText text={alert.description} />
+        {!!details?.description && (
+          <View className="gap-1">
+            <Caption text={isResolved && alertTexts.original} />
+            <LinkedText text={details.description} />
           </View>
         )}
       </View>
-      <Card divided>
-        <Fact
-          icon="map-pin"
-          name={facts.area}
-          lead={area.own && area.own !== area.whole ? area.own : undefined}
-          text={alert.area}
-          isLinked
-        />
-        <Fact icon="clock" name={facts.start} text={fullMoment(alert.startsAt)} />
-        {isResolved ? (
-          <Fact icon="check-circle" tone="good" name={facts.resolved} text={fullMoment(resolvedAt)} />
-        ) : (
-          <Fact
-            icon="flag"
-            name={facts.end}
-            text={expectedEndAt === null ? alertTexts.endUnknown : fullMoment(expectedEndAt)}
-          />
-        )}
-      </Card>
-      <AlertTimeline timeline={alert.timeline} />
+      <AlertFacts alert={alert} />
+      {details && <AlertTimeline timeline={details.timeline} />}
     </>
   );
 }

@@ -25,7 +25,7 @@ export function AlertPills({ alert, labels, saysActive, isOnAlarm }: Props): Rea
           fill={isOnAlarm ? 'onAlarm' : tone}
         />
       )}
-      {area.own !== null && <Pill text={alertTexts.yourStreet} fill="solid" />}
+      {area.isOwn && <Pill text={alertTexts.yourStreet} fill="solid" />}
       {mark && <MarkDot mark={mark} />}
     </>
   );

@@ -2,8 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { links } from '@/constants/links';
 import { useAlertLabels } from '@/hooks/useAlertLabels';
 import type { AlertSummary } from '@/lib/rules/alerts/alert';
-import { onOneLine, spokenAlert } from '@/lib/rules/alerts/labels';
-import { dotted } from '@/lib/rules/phrases';
+import { isNoteTimed, onOneLine, rowCaption, spokenAlert } from '@/lib/rules/alerts/labels';
 import { Row } from '../ui/Row';
 import { Tile } from '../ui/Tile';
 import { AlertPills } from './AlertPills';
@@ -15,7 +14,7 @@ type Props = { alert: AlertSummary; isListed?: boolean };
 
 export const AlertRow = memo(function AlertRow({ alert, isListed }: Props): ReactElement {
   const labels = useAlertLabels(alert);
-  const { area, start, end, updated, note, isPlanned } = labels;
+  const { note, isPlanned } = labels;
   return (
     <Row
       link={links.alert(alert.id)}
@@ -28,9 +27,8 @@ export const AlertRow = memo(function AlertRow({ alert, isListed }: Props): Reac
       }
       pills={<AlertPills alert={alert} labels={labels} saysActive={isListed} />}
       title={alert.title}
-      caption={dotted(area.short, start, end, updated)}
-      // A note that is older than the last update says so.
-      note={note && (note.isLastUpdate ? onOneLine(note.text) : <TimedNote note={note} />)}
+      caption={rowCaption(labels)}
+      note={note && (isNoteTimed(labels) ? <TimedNote note={note} /> : onOneLine(note.text))}
     />
   );
 });

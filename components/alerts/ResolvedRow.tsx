@@ -15,12 +15,12 @@ export const ResolvedRow = memo(function ResolvedRow({ alert }: { alert: AlertSu
   return (
     <Row
       link={links.alert(alert.id)}
-      label={spoken(resolved, area.own && alertTexts.yourStreet, alert.title, area.whole, note?.text)}
+      label={spoken(resolved, area.isOwn && alertTexts.yourStreet, alert.title, area.whole, note?.text)}
       leading={<Tile icon="check-circle" fill="good" />}
       pills={
         <>
           <Pill text={resolved} fill="good" />
-          {area.own !== null && <Pill text={alertTexts.yourStreet} fill="solid" />}
+          {area.isOwn && <Pill text={alertTexts.yourStreet} fill="solid" />}
         </>
       }
       title={alert.title}

@@ -30,7 +30,7 @@ export function AddStreets({ streets }: { streets: string[] }): ReactElement {
         label={streetTexts.field}
         help={streetTexts.fieldHelp}
         multiline
-        numberOfLines={1}
+        startsShort
         autoCapitalize="words"
         autoCorrect={false}
       />

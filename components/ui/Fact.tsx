@@ -12,22 +12,20 @@ type Props = {
   icon: IconName;
   tone?: Tone;
   name?: string;
-  text: string;
+  /** An element holds nested texts. */
+  text: string | ReactElement;
   /** For the town's own words, whose numbers and addresses can be tapped. */
   isLinked?: boolean;
-  /** A line that stands out above the text. */
-  lead?: string;
 };
 
 /** A row that only says something. */
-export function Fact({ icon, tone = 'muted', name, text, isLinked, lead }: Props): ReactElement {
+export function Fact({ icon, tone = 'muted', name, text, isLinked }: Props): ReactElement {
   return (
     <View accessible={!isLinked} className="flex-row items-center gap-3 p-3.5">
       {!useIsLargeText() && <Tile icon={icon} fill={tone} />}
       <View className="flex-1">
         <Caption text={name} />
-        {!!lead && <Text strong>{lead}</Text>}
-        {isLinked ? <LinkedText text={text} /> : <Text selectable>{text}</Text>}
+        {isLinked && typeof text === 'string' ? <LinkedText text={text} /> : <Text selectable>{text}</Text>}
       </View>
     </View>
   );

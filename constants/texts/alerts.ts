@@ -22,7 +22,7 @@ export const alertTexts = {
   among: (name: string): string => `${name}, in a wider area`,
   latest: (when: string): string => `Latest · ${when}`,
   isOver: 'This alert is over.',
-  original: 'The alert as published',
+  original: 'Before it was resolved, the alert said:',
   latestNote: (when: string, note: string): string => `Update ${when}: ${note}`,
   announcement: (title: string, area: string): string => `Critical alert: ${title}, ${area}.`,
   currentCount: (count: number): string => `${count} current`,

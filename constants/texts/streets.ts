@@ -3,10 +3,10 @@ import { counted } from './numbers';
 export const streetTexts = {
   title: 'My streets',
   purpose:
-    'Add where you live, work or have family. An alert that names one of these places is marked “Your street” and moves up. You still see every other alert.',
+    'Add where you live, work or have family. Alerts that name one of these places move up, marked “Your street”. You still see all the others.',
   privacy: 'They stay on this phone and are sent nowhere.',
   field: 'Street or district',
-  fieldHelp: 'Such as Mill Street or Old Town. Put several on separate lines.',
+  fieldHelp: 'Such as Mill Street, Old Town',
   add: 'Add',
   added: (names: string[]): string => `Added ${names.join(', ')}.`,
   remove: (name: string): string => `Remove ${name}`,

@@ -64,7 +64,7 @@ test('a storm night: what matters comes first, and each row says what changed', 
   );
   await seeTexts(/^(Active|In progress|Planned)$/, ['In progress', 'Planned', 'Planned']);
   await see(/^Since .*\d\d:\d\d · end not known$/);
-  await see(/^Station Road · since .*\d\d:\d\d · updated .*\d\d:\d\d$/);
+  await see(/^Station Road\sSince .*\d\d:\d\d · updated .*\d\d:\d\d$/);
   await see('St Anne’s stays shut the day after too, while it is a rest centre.');
   await seeLabel(/Evacuate now.*Brewery Yard, Lock Cottages.*For a lift, call 0808 157 0142\.$/);
   await seeLabel('Alerts, 16 current');
@@ -111,7 +111,7 @@ test('a shut-off 20 days away waits below a live power cut, and joins the live a
 
   await reopenOfflineIn(19.5 * 24);
   await seeTexts(/^(Works|Current\salerts)/, ['Works: shut-off', 'Works: power cut', 'Current\nalerts']);
-  await see(/^Mill Street · since .* · was expected to end /);
+  await see(/^Mill Street\sSince .* · was expected to end /);
 });
 
 test('the morning after: one card of all-clears, for a day from when she first sees it', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { namesOwnStreet } from '@/lib/rules/streets/matching';
+import { namesOwnStreet, splitAtOwnStreets } from '@/lib/rules/streets/matching';
 import { newStreets, streetsFormSchema } from '@/lib/rules/streets/typedStreets';
 
 const finds = (typed, area) => namesOwnStreet(area, newStreets(typed, []));
@@ -86,8 +86,14 @@ test('however either side writes them, a street is found exactly when the area l
     fc.property(street, fc.array(street, { minLength: 1, maxLength: 8 }), between, (hers, listed, separator) => {
       const area = listed.map(({ text }) => text).join(separator);
       expect(finds(hers.text, area)).toBe(listed.some(({ is }) => is === hers.is));
+      expect(splitAtOwnStreets(area, [hers.text]).join('')).toBe(area);
     }),
   );
+});
+
+test('the detail can pick her streets out of the area as it was written', () => {
+  const parts = splitAtOwnStreets('Windmill Street,  2 Mill  St. 1, 3\nOld Town', ['mill street', 'old town']);
+  expect(parts).toEqual(['Windmill Street,  2 ', 'Mill  St', '. 1, 3\n', 'Old Town', '']);
 });
 
 test('a pasted list gives each new street once, as it was typed', () => {

@@ -27,8 +27,7 @@ export type AreaLabels = {
   short: string;
   /** On one line, her streets first. */
   whole: string;
-  /** Her streets as the town wrote them, or null. */
-  own: string | null;
+  isOwn: boolean;
 };
 
 export function areaLabels(area: string, streets: string[]): AreaLabels {
@@ -40,6 +39,6 @@ export function areaLabels(area: string, streets: string[]): AreaLabels {
   return {
     short: isPart ? alertTexts.among(short) : short,
     whole: [...own.map(({ place }) => place), ...others].join(', '),
-    own: own.length > 0 ? own.map(ownLabel).join(', ') : null,
+    isOwn: own.length > 0,
   };
 }

@@ -63,11 +63,20 @@ export function fullTiming({ status }: AlertSummary, labels: AlertLabels): strin
   return capitalised(dotted(labels.start, labels.end ?? (isOpenEnded && alertTexts.noEnd), labels.updated));
 }
 
-/** Kept to a line where it can be: the note under it has its own time. */
-export function cardTiming(alert: AlertSummary, labels: AlertLabels): string {
-  const { start, end, updated, note } = labels;
-  if (updated === null) return fullTiming(alert, labels);
+/** Beside an expected end there is no room for the last update, so a note that is that update gives its time. */
+export const isNoteTimed = ({ end, note }: AlertLabels): boolean => end !== null || !note?.isLastUpdate;
+
+function briefTiming({ start, end, updated, note }: AlertLabels): string {
   return capitalised(dotted(start, end, !(end && note?.isLastUpdate) && updated));
+}
+
+export const cardTiming = (alert: AlertSummary, labels: AlertLabels): string =>
+  labels.updated === null ? fullTiming(alert, labels) : briefTiming(labels);
+
+/** Several times get a line of their own, where they do not break in the middle. */
+export function rowCaption(labels: AlertLabels): string {
+  const { area, start, end, updated } = labels;
+  return end || updated ? `${area.short}\n${briefTiming(labels)}` : dotted(area.short, start);
 }
 
 /** A clipped note spends none of its lines on line breaks. */
@@ -78,7 +87,7 @@ export const spokenAlert = (alert: AlertSummary, labels: AlertLabels): string =>
   spoken(
     labels.mark && commonTexts.marks[labels.mark],
     alertTexts.severities[alert.severity],
-    labels.area.own && alertTexts.yourStreet,
+    labels.area.isOwn && alertTexts.yourStreet,
     alert.title,
     labels.area.whole,
     fullTiming(alert, labels),

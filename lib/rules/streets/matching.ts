@@ -1,5 +1,5 @@
 import { numberedKinds, numberingWords, streetKinds } from '@/constants/streetWords';
-import { placesOf } from './places';
+import { piecesOf, placesOf } from './places';
 import { spelledOut, wordsOf } from './words';
 
 const isNumber = (word = ''): boolean => /\d/.test(word) && !/^\d+(st|nd|rd|th)$/.test(word);
@@ -34,14 +34,14 @@ export function streetKey(typed: string): string {
   return (isBareKind(withoutThe) ? words : withoutThe).map(spelledOut).join('');
 }
 
-/** The part of one place that names one of these streets, by whole words. */
-function namedPart(place: string, keys: string[]): string | null {
+/** Where one place names one of these streets, by whole words. */
+function namedSpan(place: string, keys: string[]): [start: number, end: number] | null {
   const words = wordsOf(place);
   for (const [index, first] of words.entries()) {
     let run = '';
-    for (let last = index; last < words.length; last += 1) {
-      run += spelledOut(words[last]?.plain ?? '');
-      if (keys.includes(run)) return place.slice(first.start, words[last]?.end);
+    for (const last of words.slice(index)) {
+      run += spelledOut(last.plain);
+      if (run !== '' && keys.includes(run)) return [first.start, last.end];
       if (!keys.some((key) => key.startsWith(run))) break;
     }
   }
@@ -53,11 +53,24 @@ export type OwnPlace = { place: string; name: string };
 /** The places in an area that name one of her streets, with that name as the town wrote it. */
 export function ownPlaces(area: string, streets: string[]): OwnPlace[] {
   if (streets.length === 0) return [];
-  const keys = streets.map(streetKey).filter(Boolean);
+  const keys = streets.map(streetKey);
   return placesOf(area).flatMap((place) => {
-    const name = namedPart(place, keys);
-    return name === null ? [] : { place, name };
+    const span = namedSpan(place, keys);
+    return span ? { place, name: place.slice(...span) } : [];
   });
 }
 
 export const namesOwnStreet = (area: string, streets: string[]): boolean => ownPlaces(area, streets).length > 0;
+
+/** The area exactly as written, cut so that every second part is the name of one of her streets. */
+export function splitAtOwnStreets(area: string, streets: string[]): string[] {
+  const keys = streets.map(streetKey);
+  const cuts = [0];
+  let offset = 0;
+  for (const piece of piecesOf(area)) {
+    const span = namedSpan(piece, keys);
+    if (span) cuts.push(offset + span[0], offset + span[1]);
+    offset += piece.length;
+  }
+  return cuts.map((cut, index) => area.slice(cut, cuts[index + 1]));
+}
