@@ -31,6 +31,7 @@ export function RemoteImage({ url, fit, isPrivate, onlyIfSaved, onError }: Remot
       style={StyleSheet.absoluteFill}
       contentFit={fit}
       cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+      accessibilityLabel=""
       onError={onError}
     />
   );

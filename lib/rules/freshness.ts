@@ -12,7 +12,7 @@ export type Freshness = {
 
 const REFRESH_EVERY = 20 * SECOND;
 // With its jitter, still under a minute.
-const LONGEST_BACKOFF = 52 * SECOND;
+const LONGEST_BACKOFF = 54 * SECOND;
 const RECENT = 2 * MINUTE;
 
 export function readFailureOf(error: unknown): ReadFailure {
@@ -27,7 +27,7 @@ export const isRecent = ({ checkedAt, problem }: Freshness, now: number): boolea
   checkedAt !== null && problem === null && Math.abs(now - checkedAt) <= RECENT;
 
 /** Jitter keeps a town that opened the app together from asking together. `chance` is 0 to 1. */
-export const jittered = (delay: number, chance: number): number => delay * (0.85 + 0.3 * chance);
+const jittered = (delay: number, chance: number): number => delay * (0.9 + 0.2 * chance);
 
 export const refreshDelay = (failuresInARow: number, chance: number): number =>
   jittered(Math.min(REFRESH_EVERY * 2 ** failuresInARow, LONGEST_BACKOFF), chance);

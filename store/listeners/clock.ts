@@ -18,7 +18,9 @@ export function startClockListener(store: AppStore): Unsubscribe {
     awaitNextMinute();
   }
 
-  awaitNextMinute();
+  // A background check may have created the store hours ago.
+  if (Date.now() - store.getState().clock.phoneTime > MINUTE) tick();
+  else awaitNextMinute();
   return unsubscribeAll(
     watch(store, (state) => state.appState.isInForeground, tick),
     () => clearTimeout(timer),
