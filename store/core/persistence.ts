@@ -30,12 +30,12 @@ export function persisted<State>(
   reducer: Reducer<State>,
   format: StoredFormat<State>,
   failedWrites: Set<string>,
-  getStore?: () => Store,
+  getStore: () => Store,
 ): Reducer<State> {
   const key = storageKey(format.key ?? name);
   const isRecord = format.kind === 'record';
-  const isShared = isRecord && isStorageShared && !!getStore;
-  const currentState = (): State => getStore?.().getState()[name];
+  const isShared = isRecord && isStorageShared;
+  const currentState = (): State => getStore().getState()[name];
   const textOf = (state: State): string => serialize(format, { ...state, _persist: undefined });
   /** What storage held when this tab last looked. */
   let storedText: string | null = null;
@@ -64,7 +64,7 @@ export function persisted<State>(
       storedText = text;
       // Or each tab would write back what the other has just written.
       savedText = textOf({ ...currentState(), ...theirs });
-      getStore?.().dispatch(changedInOtherTab({ name, base, theirs }));
+      getStore().dispatch(changedInOtherTab({ name, base, theirs }));
     } catch (error) {
       logError(`follow ${key}`, error);
     }
