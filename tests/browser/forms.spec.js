@@ -1,6 +1,6 @@
 import { button, choice, enterCode, expect, field, shown, signIn, test } from '../support/browser/fixtures';
 import { inspect } from '../support/browser/inspection';
-import { addSurvey, fileReport, setStatus } from '../support/content';
+import { addEvent, addSurvey, fileReport, setStatus } from '../support/content';
 import { column, person } from '../support/town';
 
 async function fillReport(page, description) {
@@ -17,7 +17,7 @@ test('two tabs, offline, with one report submitted in each: both are filed', asy
     await tab.goto('/report');
     await field(tab, 'Description').waitFor();
   }
-  await context.route('**/rest/v1/**', (route) => route.abort());
+  await context.setOffline(true);
   for (const [index, tab] of tabs.entries()) await fillReport(tab, descriptions[index]);
   for (const tab of tabs) {
     await button(tab, 'Submit').click();
@@ -25,13 +25,9 @@ test('two tabs, offline, with one report submitted in each: both are filed', asy
   }
   for (const tab of tabs) await tab.close();
 
-  await context.unroute('**/rest/v1/**');
-  const later = await context.newPage();
-  await later.goto('/reports');
-  await later.evaluate(() => ['offline', 'online'].forEach((name) => dispatchEvent(new Event(name))));
-  await expect
-    .poll(() => column('select description from reports order by 1'), { timeout: 45_000 })
-    .toEqual(descriptions);
+  await context.setOffline(false);
+  await (await context.newPage()).goto('/reports');
+  await expect.poll(() => column('select description from reports order by 1')).toEqual(descriptions);
 });
 
 test('a tab follows a sign-out and a sign-in in another', async ({ page, context }) => {
@@ -45,6 +41,7 @@ test('a tab follows a sign-out and a sign-in in another', async ({ page, context
 
   await button(page, 'Sign out').click();
   await expect(button(other, 'Sign in')).toBeVisible();
+  expect(await other.evaluate(() => JSON.stringify(localStorage))).not.toContain(ann.email);
   await signIn(page, bob);
   await button(other, 'My reports').click();
   await shown(other, 'A report of Bob’s.').waitFor();
@@ -92,4 +89,22 @@ test('a long survey shows each piece of news in view, and comes back from a relo
   await expect(shown(page, 'What you entered is still below')).toBeInViewport();
   await expect(comment).toHaveValue(words);
   await inspect(page, 'survey-closed-meanwhile');
+});
+
+test('tapping the open tab scrolls a page or a list to its top', async ({ page }) => {
+  for (let number = 1; number <= 15; number += 1) await addEvent({ title: `Concert ${number}` });
+  await page.setViewportSize({ width: 390, height: 500 });
+  for (const [tab, first] of [
+    ['Dashboard', 'No current alerts'],
+    ['Events', 'Cultural'],
+  ]) {
+    await page.goto(tab === 'Events' ? '/events' : '/');
+    await shown(page, /^Concert/).waitFor();
+    const top = page.getByText(first).first();
+    await page.mouse.move(200, 300);
+    await page.mouse.wheel(0, 900);
+    await expect(top).not.toBeInViewport();
+    await page.getByRole('tab', { name: tab }).click();
+    await expect(top).toBeInViewport();
+  }
 });

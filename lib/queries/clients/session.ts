@@ -49,10 +49,11 @@ export async function currentSession(rejectedToken?: string): Promise<Session | 
   const held = (await client.getSession()).data.session;
   const session = held && held.access_token === rejectedToken ? (await client.refreshSession()).data.session : held;
   if (session) return session;
+  if (!(await storage.read(SESSION_KEY))) return 'ended';
   // A client does not try again for a minute after a failed renewal. A new one does at once.
   if (current === client) current = undefined;
   void client.dispose();
-  return (await storage.read(SESSION_KEY)) ? 'waiting' : 'ended';
+  return 'waiting';
 }
 
 /** Done once the phone has forgotten the session. The server is told in the background, by a copy that touches no disk. */
