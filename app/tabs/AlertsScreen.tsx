@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AlertRow } from '@/components/alerts/AlertRow';
+import { IncompleteNotice } from '@/components/alerts/IncompleteNotice';
 import { Chips } from '@/components/ui/Chips';
 import { alertTexts } from '@/constants/texts/alerts';
 import { commonTexts } from '@/constants/texts/common';
@@ -34,7 +35,7 @@ export function AlertsScreen(): ReactElement {
       }}
       failedTitle={dashboardTexts.alerts.failed}
       header={
-        <View className="mb-1">
+        <View className="mb-1 gap-3">
           <Chips
             label={alertTexts.segmentsLabel}
             options={alertTexts.segments}
@@ -42,6 +43,7 @@ export function AlertsScreen(): ReactElement {
             onChange={setSegment}
             stretch
           />
+          {isCurrent && <IncompleteNotice />}
         </View>
       }
     />

@@ -6,10 +6,10 @@ import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useNoAlertsLine } from '@/hooks/useNoAlertsLine';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectArrangedAlerts } from '@/store/dashboard/alertGroups';
-import { selectAreAlertsIncomplete, selectCount, selectDashboardFreshness } from '@/store/dashboard/selectors';
+import { selectCount, selectDashboardFreshness } from '@/store/dashboard/selectors';
 import { AlertRow } from '../alerts/AlertRow';
 import { CriticalAlertCard } from '../alerts/CriticalAlertCard';
-import { Callout } from '../ui/Callout';
+import { IncompleteNotice } from '../alerts/IncompleteNotice';
 import { Contained } from '../ui/Contained';
 import { Fact } from '../ui/Fact';
 import { Section } from '../ui/Section';
@@ -25,7 +25,6 @@ function NoAlerts(): ReactElement {
 
 export const AlertsBlock = memo(function AlertsBlock(): ReactElement {
   const { urgent, live, planned } = useAppSelector(selectArrangedAlerts, isEqual);
-  const isIncomplete = useAppSelector(selectAreAlertsIncomplete);
   const held = urgent.length + live.length + planned.length;
   const total = useAppSelector((state) => Math.max(held, selectCount(state, 'alerts') ?? 0));
   const hasLive = held > planned.length;
@@ -39,7 +38,7 @@ export const AlertsBlock = memo(function AlertsBlock(): ReactElement {
         isEmpty={held === 0}
         emptyLine={<NoAlerts />}
       >
-        {isIncomplete && <Callout icon="alert-circle" tone="warning" text={texts.incomplete} />}
+        <IncompleteNotice />
         {urgent.map((alert) => (
           <CriticalAlertCard key={alert.id} alert={alert} />
         ))}

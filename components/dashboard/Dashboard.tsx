@@ -12,7 +12,7 @@ import { weekdayAndDate } from '@/lib/rules/timeLabels';
 import { selectArrangedAlerts } from '@/store/dashboard/alertGroups';
 import { dashboardRead } from '@/store/dashboard/read';
 import { selectDashboardFreshness } from '@/store/dashboard/selectors';
-import { load } from '@/store/core/reads/load';
+import { loadOnRequest } from '@/store/core/reads/load';
 import { ReportPrompt } from '../reports/ReportPrompt';
 import { YourReports } from '../reports/YourReports';
 import { Card } from '../ui/Card';
@@ -49,7 +49,7 @@ export function Dashboard(): ReactElement {
   const isLargeText = useIsLargeText();
   const hasContent = useAppSelector((state) => selectDashboardFreshness(state).checkedAt !== null);
   const areAlertsFirst = useAppSelector((state) => selectArrangedAlerts(state).urgent.length > 0) || isLargeText;
-  const refresh = (): Promise<boolean> => dispatch(load(dashboardRead));
+  const refresh = (): Promise<boolean> => dispatch(loadOnRequest(dashboardRead));
 
   const [isAtTop, setIsAtTop] = useState(true);
   const isInView = useIsInView();

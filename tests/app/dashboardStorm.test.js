@@ -214,8 +214,9 @@ test('a note that arrives while the app is put away on that alert stays marked',
   await openApp();
   await tap(/No water/);
   await see('Status history');
+  await pass(500);
   await addNote(alert, 'Digging.');
-  const reply = network.hold('/rpc/');
+  const reply = network.hold('content_details');
   await tap('Refresh');
   await reply.answered;
   setAppState('background');
