@@ -2,13 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { NewReport } from '@/components/reports/NewReport';
 import { reportTexts } from '@/constants/texts/reports';
-import { FormScreen } from '../navigation/FormScreen';
+import { ReportFormScreen } from './ReportFormScreen';
 
 export function NewReportScreen(): ReactElement {
   const navigation = useNavigation();
   return (
-    <FormScreen title={reportTexts.newTitle}>
+    <ReportFormScreen title={reportTexts.newTitle}>
       {() => <NewReport onDone={() => navigation.dispatch(StackActions.popTo('reports'))} />}
-    </FormScreen>
+    </ReportFormScreen>
   );
 }

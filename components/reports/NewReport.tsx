@@ -3,51 +3,54 @@ import { FormProvider } from 'react-hook-form';
 import { links } from '@/constants/links';
 import { reportTexts } from '@/constants/texts/reports';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useOpenLink } from '@/hooks/useOpenLink';
-import { useAppDispatch } from '@/hooks/useStore';
-import { useUnsavedWork } from '@/hooks/useUnsavedWork';
+import { useSignInOnTheWay } from '@/hooks/useSignInOnTheWay';
+import { useAppDispatch, useAppStore } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
-import { newId } from '@/lib/device/ids';
 import { blankReport, reportDraftSchema, type ReportDraft } from '@/lib/rules/reports/draft';
-import { queueReport } from '@/store/outbox/queue';
+import { queueReport, selectQueuedDraft } from '@/store/outbox/queue';
 import { followOwnReports } from '@/store/push/subscriptions';
 import { FormEnd } from '../form/FormEnd';
+import { PrivacyLink } from '../pages/PrivacyLink';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Receipt } from './Receipt';
 import { ReportFields } from './ReportFields';
 
-export function NewReport({ onDone }: { onDone: () => void }): ReactElement {
+type Queued = { id: string; ownerId: string };
+
+function NewReportForm({ onQueued }: { onQueued: (queued: Queued) => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const openLink = useOpenLink();
   const user = useUser();
-  const [id] = useState(newId);
-  const [isQueued, setIsQueued] = useState(false);
-  const form = useCheckedForm(reportDraftSchema, { defaultValues: blankReport });
-  useUnsavedWork(form.isDirty && !isQueued);
+  const form = useCheckedForm(reportDraftSchema, { defaultValues: blankReport, draftKey: links.newReport });
+  const submit = (): Promise<void> => form.submit(send);
+  const signInFirst = useSignInOnTheWay(links.newReport, submit);
 
   async function send(draft: ReportDraft): Promise<void> {
-    if (!user) return openLink(links.signIn);
-    await dispatch(queueReport(id, user.id, draft));
-    setIsQueued(true);
+    if (!user) return signInFirst();
+    const id = await dispatch(queueReport(user.id, draft));
+    form.discardDraft();
+    onQueued({ id, ownerId: user.id });
     void dispatch(followOwnReports());
   }
 
-  if (isQueued) {
-    return (
-      <>
-        <Receipt id={id} />
-        <Button label={reportTexts.listTitle} onPress={onDone} />
-      </>
-    );
-  }
   return (
     <FormProvider {...form}>
       <Callout icon="alert-triangle" tone="warning" text={reportTexts.notForEmergencies} />
-      <ReportFields />
+      <ReportFields link={links.newReport} />
       <FormEnd isLong note={!user && reportTexts.signInNote}>
-        <Button icon="send" label={reportTexts.submit} onPress={() => form.submit(send)} />
+        <Button icon="send" label={reportTexts.submit} onPress={submit} />
       </FormEnd>
+      <PrivacyLink />
     </FormProvider>
+  );
+}
+
+export function NewReport({ onDone }: { onDone: () => void }): ReactElement {
+  const store = useAppStore();
+  const [queued, setQueued] = useState<Queued | undefined>(() => selectQueuedDraft(store.getState()));
+  return queued ? (
+    <Receipt id={queued.id} ownerId={queued.ownerId} onDone={onDone} />
+  ) : (
+    <NewReportForm onQueued={setQueued} />
   );
 }

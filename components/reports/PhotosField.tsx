@@ -1,68 +1,82 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { limits } from '@/constants/limits';
 import { formTexts } from '@/constants/texts/forms';
 import { photoTexts } from '@/constants/texts/photos';
 import { useFieldWork } from '@/hooks/useCheckedForm';
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { PhotoSource } from '@/lib/device/photos';
+import { failureText } from '@/lib/rules/failureText';
 import type { ReportDraft } from '@/lib/rules/reports/draft';
+import { addPhotos } from '@/store/outbox/photos';
+import { pickerClosed } from '@/store/outbox/pickerVisit';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Picture } from '../ui/Picture';
-import { StoredPhoto } from './StoredPhoto';
+import { ReportPhotos } from './ReportPhotos';
 
-export function PhotosField(): ReactElement {
+const sources = [
+  { source: 'camera', icon: 'camera' },
+  { source: 'library', icon: 'image' },
+] as const;
+
+/** Stops a submit that was waiting, so the report does not go without the photo unnoticed. */
+class PickProblem extends Error {}
+
+/** `link` is the form's own. */
+export function PhotosField({ link, storedKeys }: { link: string; storedKeys?: string[] }): ReactElement {
+  const dispatch = useAppDispatch();
   const { getValues } = useFormContext<ReportDraft>();
-  const { field } = useController<ReportDraft, 'photos'>({ name: 'photos' });
-  const inTurn = useFieldWork();
-  const pick = usePhotoPicker();
+  const { field, fieldState } = useController<ReportDraft, 'photos'>({ name: 'photos' });
+  const inTurn = useFieldWork('photos', (error) => (error instanceof PickProblem ? error.message : failureText(error)));
+  const append = (names: string[]): void => field.onChange([...getValues('photos'), ...names].slice(0, limits.photos));
 
   const add = (source: PhotoSource): Promise<void> =>
     inTurn(async () => {
-      const uris = await pick(source, limits.photos - getValues('photos').length);
-      field.onChange([...getValues('photos'), ...uris.map((uri) => ({ uri }))]);
+      const { names, problem } = await dispatch(addPhotos(link, source, limits.photos - getValues('photos').length));
+      if (names.length > 0) append(names);
+      if (problem) throw new PickProblem(problem);
     });
 
+  const recovered = useAppSelector(({ pickerVisit }) =>
+    pickerVisit.form === link ? pickerVisit.recovered : undefined,
+  );
+  const take = useEffectEvent((names: string[]) => {
+    append(names);
+    dispatch(pickerClosed());
+  });
+  useEffect(() => {
+    // After the form's own effects, which begin to store what changes.
+    const timer = recovered?.length ? setTimeout(take, 0, recovered) : undefined;
+    return () => clearTimeout(timer);
+  }, [recovered]);
+
   return (
-    <Field label={photoTexts.label(limits.photos)}>
-      <View className="flex-row flex-wrap gap-2">
-        {field.value.map((photo, index) => {
-          const label = photoTexts.numbered(index);
-          return (
-            <View key={'key' in photo ? photo.key : photo.uri} className="items-center">
-              {'key' in photo ? (
-                <StoredPhoto photoKey={photo.key} label={label} shape="photo" />
-              ) : (
-                <Picture url={photo.uri} label={label} shape="photo" icon="image" tone="muted" isPrivate />
-              )}
-              <Button
-                look="bare"
-                icon="trash-2"
-                label={formTexts.remove(label)}
-                onPress={() => void field.onChange(field.value.filter((other) => other !== photo))}
-              />
-            </View>
-          );
-        })}
-      </View>
+    <Field label={photoTexts.label(limits.photos)} error={fieldState.error?.message}>
+      <ReportPhotos
+        names={field.value}
+        storedKeys={storedKeys}
+        renderBelow={(name, label) => (
+          <Button
+            look="bare"
+            icon="trash-2"
+            label={formTexts.remove(label)}
+            onPress={() => void field.onChange(field.value.filter((other) => other !== name))}
+          />
+        )}
+      />
       {field.value.length < limits.photos && (
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            look="outline"
-            icon="camera"
-            label={photoTexts.camera}
-            onPress={() => add('camera')}
-            className="max-w-full grow"
-          />
-          <Button
-            look="outline"
-            icon="image"
-            label={photoTexts.library}
-            onPress={() => add('library')}
-            className="max-w-full grow"
-          />
+          {sources.map(({ source, icon }) => (
+            <Button
+              key={source}
+              look="outline"
+              icon={icon}
+              label={photoTexts[source]}
+              onPress={() => add(source)}
+              className="max-w-full grow"
+            />
+          ))}
         </View>
       )}
     </Field>

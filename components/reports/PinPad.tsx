@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { pinTexts } from '@/constants/texts/reports';
-import { offsetLabel, PIN_REACH, shifted, type Offset, type Origin } from '@/lib/rules/reports/pin';
+import { useIsLocked } from '@/hooks/useFormScreen';
+import { offsetLabel, PIN_REACH, shifted, STILL, type Offset, type Origin } from '@/lib/rules/reports/pin';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -13,7 +14,6 @@ const CELL = 25;
 const NUDGE = 5;
 const HEIGHT = 2 * (PIN_REACH + CELL);
 const LINES = Array.from({ length: 25 }, (_, index) => (index - 12) * CELL);
-const STILL: Offset = { north: 0, east: 0 };
 
 const nudges = [
   { direction: 'west', icon: 'arrow-left', by: { ...STILL, east: -NUDGE } },
@@ -52,37 +52,38 @@ const grid = (
   </>
 );
 
-export function PinPad({ from, onMove }: { from: Origin['kind']; onMove: (offset: Offset) => void }): ReactElement {
-  const [offset, setOffset] = useState(STILL);
-  const [dragStart, setDragStart] = useState(STILL);
+type Props = { from: Origin['kind']; offset: Offset; onMove: (offset: Offset) => void };
 
-  function moveTo(next: Offset): void {
-    setOffset(next);
-    onMove(next);
-  }
+/** Needs a `GestureHandlerRootView` above the page's scroll view: a gesture wins only against views below that root. */
+export function PinPad({ from, offset, onMove }: Props): ReactElement {
+  const isLocked = useIsLocked();
+  const [dragStart, setDragStart] = useState(STILL);
 
   const drag = usePanGesture({
     testID: 'pin',
     disableReanimated: true,
+    enabled: !isLocked,
     // Takes the touch at once, before the page can start to scroll.
     minDistance: 0,
     onBegin: () => setDragStart(offset),
     onUpdate: ({ translationX, translationY }) =>
-      moveTo(shifted(dragStart, { east: translationX, north: -translationY })),
+      onMove(shifted(dragStart, { east: translationX, north: -translationY })),
   });
 
   return (
     <>
-      <GestureHandlerRootView style={{ height: HEIGHT }}>
-        <View aria-hidden className="flex-1 items-center justify-center overflow-hidden rounded-card bg-field">
-          {grid}
-          <GestureDetector gesture={drag}>
-            <View testID="pin" style={{ left: offset.east, top: -offset.north }}>
-              <Tile icon="map-pin" fill="alarm" shape="round" />
-            </View>
-          </GestureDetector>
-        </View>
-      </GestureHandlerRootView>
+      <View
+        aria-hidden
+        style={{ height: HEIGHT }}
+        className="items-center justify-center overflow-hidden rounded-card bg-field"
+      >
+        {grid}
+        <GestureDetector gesture={drag}>
+          <View testID="pin" style={{ left: offset.east, top: -offset.north }}>
+            <Tile icon="map-pin" fill="alarm" shape="round" />
+          </View>
+        </GestureDetector>
+      </View>
       <Text aria-live="polite" className="text-center">
         {offsetLabel(offset, from)}
       </Text>
@@ -93,7 +94,7 @@ export function PinPad({ from, onMove }: { from: Origin['kind']; onMove: (offset
             look="round"
             icon={icon}
             label={pinTexts.nudge(pinTexts.metres(NUDGE), pinTexts.directions[direction])}
-            onPress={() => moveTo(shifted(offset, by))}
+            onPress={() => onMove(shifted(offset, by))}
           />
         ))}
       </View>

@@ -1,43 +1,46 @@
 import type { ReactElement } from 'react';
-import { photoTexts } from '@/constants/texts/photos';
+import { View } from 'react-native';
 import { pinTexts, reportTexts } from '@/constants/texts/reports';
-import type { Report } from '@/lib/rules/reports/report';
+import { correctionLine, positionLabel, positionOf } from '@/lib/rules/reports/labels';
+import { photoName, type Report } from '@/lib/rules/reports/report';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Headline } from '../ui/Headline';
 import { Timeline } from '../ui/Timeline';
 import { reportStatusTones } from './look';
-import { StatusPill } from './ReportRow';
-import { StoredPhoto } from './StoredPhoto';
+import { PositionButton } from './PositionButton';
+import { ReportPhotos } from './ReportPhotos';
+import { StatusPill } from './StatusPills';
 
 export function ReportDetail({ report }: { report: Report }): ReactElement {
-  const { lat, lng, address, department } = report;
+  const { address, department, photoKeys } = report;
+  const position = positionOf(report);
   return (
     <>
       <Headline
-        pills={<StatusPill report={report} />}
+        pills={<StatusPill status={report.status} />}
         title={reportTexts.categories[report.category]}
         caption={report.number}
         text={report.description}
       />
-      <Card divided>
-        {!!address && <Fact icon="map-pin" name={reportTexts.address} text={address} />}
-        {lat !== null && lng !== null && (
-          <Fact icon="crosshair" name={pinTexts.label} text={`${lat.toFixed(5)}, ${lng.toFixed(5)}`} />
-        )}
-        <Fact icon="users" name={reportTexts.department} text={department} />
-      </Card>
-      {report.photoKeys.map((key, index) => (
-        <StoredPhoto key={key} photoKey={key} label={photoTexts.numbered(index)} shape="whole" />
-      ))}
+      <ReportPhotos names={photoKeys.map(photoName)} storedKeys={photoKeys} />
+      <View className="gap-2">
+        <Card divided>
+          <Fact icon="users" name={reportTexts.department} text={department} />
+          {!!address && <Fact icon="map-pin" name={reportTexts.address} text={address} />}
+          {position && <Fact icon="crosshair" name={pinTexts.label} text={positionLabel(position)} />}
+        </Card>
+        {position && <PositionButton position={position} />}
+      </View>
       <Timeline
         title={reportTexts.history}
-        entries={report.history.map(({ at, status, reply }) => ({
-          at,
-          status: reportTexts.statuses[status],
-          tone: reportStatusTones[status],
-          text: reply,
-          signature: department,
+        entries={report.history.map((update) => ({
+          at: update.at,
+          status: reportTexts.statuses[update.status],
+          tone: reportStatusTones[update.status],
+          detail: correctionLine(update),
+          text: update.reply,
+          signature: update.signature,
         }))}
       />
     </>

@@ -2,12 +2,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
 import { fetchPhotoUrl } from '@/lib/queries/reportPhotos';
 import { selectUserId } from '@/store/account/slice';
-import { Picture } from '../ui/Picture';
+import { Photo } from './Photo';
 
-type Props = { photoKey: string; label: string; shape: 'photo' | 'whole' };
+type Props = { photoKey: string; label: string };
 
 /** Report photos are private, so each is fetched by a short-lived link. Until there is one, the placeholder shows. */
-export function StoredPhoto({ photoKey, label, shape }: Props): ReactElement {
+export function StoredPhoto({ photoKey, label }: Props): ReactElement {
   const userId = useAppSelector(selectUserId);
   const [url, setUrl] = useState<string | null>();
   // The clock moves with every reply from the server, which is when a failed link is worth asking for again.
@@ -16,5 +16,5 @@ export function StoredPhoto({ photoKey, label, shape }: Props): ReactElement {
   useEffect(() => {
     if (userId && !hasUrl) fetchPhotoUrl(userId, photoKey).then(setUrl, () => setUrl(null));
   }, [userId, photoKey, hasUrl, retry]);
-  return <Picture url={url} label={label} shape={shape} icon="image" tone="muted" isPrivate />;
+  return <Photo url={url} label={label} />;
 }

@@ -4,8 +4,9 @@ import { links } from '@/constants/links';
 import { reportNewsTexts, reportTexts } from '@/constants/texts/reports';
 import { useAppSelector } from '@/hooks/useStore';
 import { markOf } from '@/lib/rules/marks';
-import { dotted, spoken } from '@/lib/rules/phrases';
-import { latestUpdate, reportRevision } from '@/lib/rules/reports/news';
+import { spoken } from '@/lib/rules/phrases';
+import { newsLabel, replyLine } from '@/lib/rules/reports/labels';
+import { reportRevision } from '@/lib/rules/reports/news';
 import type { OutboxItem } from '@/lib/rules/reports/outbox';
 import type { Report } from '@/lib/rules/reports/report';
 import { selectUserId } from '@/store/account/slice';
@@ -32,34 +33,31 @@ function UnsentRow({ item, others }: { item: OutboxItem; others: number }): Reac
       pills={<OutboxPill item={item} />}
       title={payload.description}
       titleLines={2}
-      caption={dotted(
-        failure === null ? reportNewsTexts.unsent : reportNewsTexts.failed,
-        others > 0 && reportNewsTexts.others(others),
-      )}
+      caption={failure === null ? reportNewsTexts.unsent : reportNewsTexts.failed}
+      note={others > 0 && reportNewsTexts.others(others)}
     />
   );
 }
 
 function UpdatedRow({ report, others }: { report: Report; others: number }): ReactElement {
-  const reply = latestUpdate(report)?.reply;
-  const caption = dotted(
-    reply ? reportNewsTexts.reply(report.department, reply) : report.number,
-    others > 0 && reportNewsTexts.others(others),
-  );
+  const news = newsLabel(report);
+  const more = others > 0 ? reportNewsTexts.others(others) : undefined;
   return (
     <Row
       link={others > 0 ? links.reports : links.report(report.id)}
-      label={spoken(reportTexts.statuses[report.status], report.description, caption)}
+      label={spoken(news, reportTexts.statuses[report.status], report.description, replyLine(report), more)}
       leading={<Tile icon="message-square" fill="brand" />}
       pills={
         <>
           <StatusPill status={report.status} />
-          <MarkDot mark="updated" />
+          <MarkDot mark="updated" text={news} />
         </>
       }
       title={report.description}
       titleLines={2}
-      caption={caption}
+      caption={replyLine(report) ?? report.number}
+      captionLines={2}
+      note={more}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { limits } from '../limits';
+import { grouped } from './numbers';
 
 export const reportTexts = {
   title: 'Report',
@@ -31,13 +32,16 @@ export const reportTexts = {
   },
   department: 'Handled by',
   history: 'History and replies',
+  corrected: (category: string): string => `Category corrected to ${category}.`,
+  handedOn: (department: string): string => `Handed on to ${department}.`,
   filed: (number: string): string => `Your report number is ${number}`,
   filedHelp: (department: string): string => `It has gone to: ${department}.`,
   queued: 'Queued',
   queuedTitle: 'Your report is queued',
-  queuedHelp: 'It is stored on this phone, and is sent automatically while the app is open and connected.',
+  queuedHelp: 'It is stored on this phone, and is sent automatically once there is a connection.',
   notSent: 'Failed',
   gaveUp: 'It could not be sent after 10 attempts.',
+  sendNow: 'Send now',
   discard: 'Discard',
   discarding: {
     title: 'Discard this report?',
@@ -45,6 +49,7 @@ export const reportTexts = {
     action: 'Discard report',
   },
   edit: 'Edit',
+  unsavedEdit: 'See your unsaved changes',
   editTitle: 'Edit report',
   saved: 'Your changes are saved.',
   locked: 'This report can no longer be edited',
@@ -57,8 +62,15 @@ export const pinTexts = {
   label: 'Position',
   use: 'Use my position',
   refused: 'Location access was refused. Enter the address below.',
+  refusedForGood: 'Location access is off for this app. Allow it in your phone’s settings, or enter the address below.',
+  tooWide: (metres: number): string =>
+    `Your position is known only to within ${grouped(Math.ceil(metres))} m, which is too rough to find the place. Enter the address below, or turn on precise location and try again.`,
   unavailable: 'Your position could not be found. Enter the address below.',
   help: 'Drag the pin to the spot, or nudge it with the arrows.',
+  openInMaps: 'Open in maps',
+  copy: 'Copy position',
+  copied: 'The position is copied.',
+  notCopied: 'This browser does not allow copying. Select the position instead.',
   north: 'N',
   metres: (count: number): string => `${count} m`,
   directions: { north: 'north', south: 'south', east: 'east', west: 'west' },
@@ -76,6 +88,7 @@ export const reportNewsTexts = {
   failed: 'Could not be sent',
   newReply: 'New reply',
   newStatus: 'New status',
+  corrected: 'Updated',
   reply: (department: string, text: string): string => `${department}: “${text}”`,
-  others: (count: number): string => `and ${count} more`,
+  others: (count: number): string => `And ${count} more in My reports`,
 };

@@ -1,5 +1,9 @@
+import * as v from 'valibot';
 import type { Page, Timed } from '@/lib/rules/listing';
+import type { Answer } from '@/lib/rules/reports/answer';
+import type { InboxFilter } from '@/lib/rules/reports/listings';
 import { reportSchema, type Report, type ReportFields } from '@/lib/rules/reports/report';
+import { isOpen } from '@/lib/rules/reports/transitions';
 import { queryAs } from './clients/privateClient';
 import { cursor, fetchPage, isoTime } from './pages';
 
@@ -19,8 +23,16 @@ export const fetchMyReports = (userId: string, after?: Report): Reports =>
 export const fetchMyReport = (userId: string, id: string): Reports =>
   fetchReports(userId, 'my_report', { item_id: id });
 
-export const fetchInbox = (userId: string, isOpen: boolean, after?: Report): Reports =>
-  fetchReports(userId, 'inbox', { is_open: isOpen }, after);
+export const fetchInbox = (userId: string, { status, search }: InboxFilter, after?: Report): Reports =>
+  fetchReports(
+    userId,
+    'inbox',
+    { only_status: status, search: search?.text, after_open: after && isOpen(after) },
+    after,
+  );
+
+export const fetchOpenCount = (userId: string): Promise<number> =>
+  queryAs(userId)(v.number(), (client) => client.rpc('open_report_count'));
 
 export const fetchInboxReport = (userId: string, id: string): Reports =>
   fetchReports(userId, 'inbox_report', { item_id: id });
@@ -29,16 +41,23 @@ export const fetchInboxReport = (userId: string, id: string): Reports =>
 export const fileReport = (userId: string, id: string, fields: ReportFields, photoKeys: string[]): Reports =>
   fetchReports(userId, 'file_report', { item_id: id, fields: { ...fields, photo_keys: photoKeys } });
 
-export const updateReport = (userId: string, id: string, fields: ReportFields, photoKeys: string[]): Reports =>
-  fetchReports(userId, 'edit_report', { item_id: id, fields: { ...fields, photo_keys: photoKeys } });
+export const updateReport = (userId: string, seen: Report, fields: ReportFields, photoKeys: string[]): Reports =>
+  fetchReports(userId, 'edit_report', {
+    item_id: seen.id,
+    fields: { ...fields, photo_keys: photoKeys },
+    seen_version: isoTime(seen.updatedAt),
+  });
 
 export const removeReport = (userId: string, id: string): Reports =>
   fetchReports(userId, 'delete_report', { item_id: id });
 
-export const sendReply = (userId: string, seen: Report, status: string, reply: string): Reports =>
+/** Safe to repeat with the same answer id. It returns no report once that is handed on. */
+export const sendAnswer = (userId: string, seen: Report, { id, status, reply, category }: Answer): Reports =>
   fetchReports(userId, 'answer_report', {
     item_id: seen.id,
+    update_id: id,
     new_status: status,
+    new_category: category,
     new_reply: reply,
     seen_version: isoTime(seen.updatedAt),
   });

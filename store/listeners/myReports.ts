@@ -15,6 +15,6 @@ export function startMyReportsListener(store: AppStore): Unsubscribe {
   refresh();
   return unsubscribeAll(
     watch(store, selectUserId, refresh),
-    watch(store, (state) => state.appState.refetchCount, refresh),
+    watch(store, (state) => state.appState.wakeUpCount, refresh),
   );
 }

@@ -1,21 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { outboxItemSchema, type OutboxItem } from '@/lib/rules/reports/outbox';
-import { photoKey } from '@/lib/rules/reports/report';
+import { cleanupSchema, outboxItemSchema, type Cleanup, type OutboxItem } from '@/lib/rules/reports/outbox';
+import { photoName } from '@/lib/rules/reports/report';
 import { accountDeleted } from '../account/slice';
-import { photosReleased, reports } from '../reports/slice';
 import type { StoredFormat } from '../core/storedFormat';
+import { reports } from '../reports/slice';
+import { pickerVisit } from './pickerVisit';
 
-type OutboxState = {
-  items: OutboxItem[];
-  /** Keys of files that may be left in Storage without a report, until their owner can remove them. */
-  unusedPhotoKeys: string[];
-};
+type OutboxState = { items: OutboxItem[]; cleanups: Cleanup[] };
 
-const initialState: OutboxState = { items: [], unusedPhotoKeys: [] };
-
-export const photoKeysOf = ({ id, ownerId, photos }: OutboxItem): string[] =>
-  photos.map(({ name }) => photoKey(ownerId, id, name));
+const initialState: OutboxState = { items: [], cleanups: [] };
 
 const outboxSlice = createSlice({
   name: 'outbox',
@@ -27,17 +21,19 @@ const outboxSlice = createSlice({
     itemChanged(state, { payload }: PayloadAction<Partial<OutboxItem> & { id: string }>) {
       Object.assign(state.items.find(({ id }) => id === payload.id) ?? {}, payload);
     },
-    itemDiscarded(state, { payload }: PayloadAction<OutboxItem>) {
-      state.items = state.items.filter(({ id }) => id !== payload.id);
-      state.unusedPhotoKeys.push(...photoKeysOf(payload));
+    itemDiscarded(state, { payload: { id, ownerId, photos } }: PayloadAction<OutboxItem>) {
+      state.items = state.items.filter((item) => item.id !== id);
+      // It may have been filed by a try whose reply was lost.
+      state.cleanups.push({ id, ownerId, reportId: id, photos, deletesReport: true });
     },
     backoffReset(state) {
       for (const item of state.items) item.nextTryAt = 0;
     },
-    unusedPhotosRemoved(state, { payload: keys }: PayloadAction<string[]>) {
-      // One entry each: a key released again during its removal must be removed again.
-      for (const key of keys)
-        if (state.unusedPhotoKeys.includes(key)) state.unusedPhotoKeys.splice(state.unusedPhotoKeys.indexOf(key), 1);
+    cleanupPlanned(state, { payload }: PayloadAction<Cleanup>) {
+      state.cleanups = [...state.cleanups.filter(({ id }) => id !== payload.id), payload];
+    },
+    cleanupDone(state, { payload: doneId }: PayloadAction<string>) {
+      state.cleanups = state.cleanups.filter(({ id }) => id !== doneId);
     },
   },
   extraReducers: (builder) =>
@@ -47,23 +43,32 @@ const outboxSlice = createSlice({
         const unsent = state.items.filter((item) => !payload.items.some(({ id }) => id === item.id));
         if (unsent.length < state.items.length) state.items = unsent;
       })
-      .addCase(photosReleased, (state, { payload: keys }) => {
-        state.unusedPhotoKeys.push(...keys);
-      })
       .addCase(accountDeleted, (state, { payload: userId }) => {
         state.items = state.items.filter(({ ownerId }) => ownerId !== userId);
-        state.unusedPhotoKeys = state.unusedPhotoKeys.filter((key) => !key.startsWith(userId));
+        state.cleanups = state.cleanups.filter(({ ownerId }) => ownerId !== userId);
       }),
 });
 
+type Version2 = { items: { photos: { name: string }[] }[]; unusedPhotoKeys: string[] };
+
 const format: StoredFormat<OutboxState> = {
-  version: 2,
+  version: 3,
   kind: 'record',
-  migrations: { 2: ({ items, litter }: { items: unknown; litter: unknown }) => ({ items, unusedPhotoKeys: litter }) },
-  schema: v.object({ items: v.array(outboxItemSchema), unusedPhotoKeys: v.array(v.string()) }),
+  migrations: {
+    2: ({ items, litter }: { items: unknown; litter: unknown }) => ({ items, unusedPhotoKeys: litter }),
+    3: ({ items, unusedPhotoKeys }: Version2) => ({
+      items: items.map((item) => ({ ...item, photos: item.photos.map(({ name }) => name) })),
+      cleanups: [...new Set(unusedPhotoKeys)].map((key) => {
+        const [ownerId, reportId] = key.split('/');
+        return { id: key, ownerId, reportId, photos: [photoName(key)], deletesReport: false };
+      }),
+    }),
+  },
+  schema: v.object({ items: v.array(outboxItemSchema), cleanups: v.array(cleanupSchema) }),
 };
 
-export const { itemQueued, itemChanged, itemDiscarded, backoffReset, unusedPhotosRemoved } = outboxSlice.actions;
+export const { itemQueued, itemChanged, itemDiscarded, backoffReset, cleanupPlanned, cleanupDone } =
+  outboxSlice.actions;
 
 export const itemRetried = (id: string): ReturnType<typeof itemChanged> =>
   itemChanged({ id, attempts: 0, nextTryAt: 0, failure: null });
@@ -71,4 +76,4 @@ export const itemRetried = (id: string): ReturnType<typeof itemChanged> =>
 export const selectOutboxOf = ({ outbox }: { outbox: OutboxState }, userId: string | null): OutboxItem[] =>
   outbox.items.filter(({ ownerId }) => ownerId === userId);
 
-export const outboxSlices = { outbox: { ...outboxSlice, format } };
+export const outboxSlices = { outbox: { ...outboxSlice, format }, pickerVisit };

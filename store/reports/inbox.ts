@@ -1,28 +1,46 @@
 import { sendDueNotifications } from '@/lib/queries/push';
-import { fetchInbox, fetchInboxReport, sendReply } from '@/lib/queries/reports';
-import { closedReports, openReports } from '@/lib/rules/reports/listings';
+import { fetchInbox, fetchInboxReport, fetchOpenCount, sendAnswer } from '@/lib/queries/reports';
+import type { Answer } from '@/lib/rules/reports/answer';
+import { inboxListing, type InboxFilter, type InboxReport } from '@/lib/rules/reports/listings';
 import type { Report } from '@/lib/rules/reports/report';
-import { inbox } from './slice';
 import { writeItem, type ItemSource } from '../core/collections/items';
 import type { ListSource } from '../core/collections/lists';
+import type { Read } from '../core/reads/load';
 import type { Thunk } from '../types';
+import { inbox, inboxMatches, openReportsCounted } from './slice';
 
-export const inboxList = (ownerId: string, which: 'open' | 'closed'): ListSource<Report> => ({
-  collection: inbox,
-  listing: which === 'open' ? openReports : closedReports,
+export const inboxList = (ownerId: string, filter: InboxFilter): ListSource<InboxReport> => ({
+  collection: filter.search ? inboxMatches : inbox,
+  listing: inboxListing(filter),
   ownerId,
-  fetch: (after) => fetchInbox(ownerId, which === 'open', after),
+  async fetch(after) {
+    const page = await fetchInbox(ownerId, filter, after);
+    const searchId = filter.search?.id;
+    return searchId ? { ...page, items: page.items.map((report) => ({ ...report, searchId })) } : page;
+  },
 });
 
-export const inboxSource = (ownerId: string): ItemSource<Report> => ({
+export const inboxSource = (ownerId: string): ItemSource<InboxReport> => ({
   collection: inbox,
   ownerId,
   fetch: (id) => fetchInboxReport(ownerId, id),
 });
 
-export const replyToReport =
-  (userId: string, report: Report, status: string, reply: string): Thunk<Promise<void>> =>
+export const openCountRead = (ownerId: string): Read<{ count: number }> => ({
+  key: `inbox/count/${ownerId}`,
+  ownerId,
+  fetch: async () => ({ count: await fetchOpenCount(ownerId) }),
+  apply:
+    ({ count }) =>
+    (dispatch) =>
+      void dispatch(openReportsCounted(count)),
+});
+
+/** Resolves to whether the report has left this inbox. */
+export const answerReport =
+  (userId: string, report: Report, answer: Answer): Thunk<Promise<boolean>> =>
   async (dispatch) => {
-    await dispatch(writeItem(inboxSource(userId), report.id, () => sendReply(userId, report, status, reply)));
+    const saved = await dispatch(writeItem(inboxSource(userId), report.id, () => sendAnswer(userId, report, answer)));
     void sendDueNotifications();
+    return saved === undefined;
   };

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@/constants/limits';
 import { OUTBOX_SIZE } from '@/lib/rules/reports/outbox';
-import { fileReport, uploadPhoto } from '../support/content';
-import { anonymous, column, person, sql } from '../support/town';
+import { fileReport, setStatus, uploadPhoto } from '../support/content';
+import { anonymous, column, local, person, photoKeysOf, sql, storedPhoto } from '../support/town';
 
 const serials = (reports) =>
   reports.map(({ number }) => Number(number.slice(-6))).sort((first, second) => first - second);
@@ -106,4 +106,45 @@ test('the photo bucket takes only JPEGs within the size limit', async () => {
   expect(await upload(Buffer.alloc(limits.photoBytes + 1))).toBe('413');
   // The Docker-free build fails the request after an oversized upload.
   await anonymous.rpc('dashboard');
+});
+
+test('an upload link that was signed earlier meets the rules as they are when it is used', async () => {
+  const [resident, editor, id] = [await person(), await person('editor'), randomUUID()];
+  async function sign({ client }, key, bucket = 'report-photos') {
+    // By hand, since the SDK looks for the token where the Docker-free build does not put it.
+    const headers = { apikey: local.key, authorization: `Bearer ${await client.accessToken()}` };
+    const reply = await fetch(`${local.url}/storage/v1/object/upload/sign/${bucket}/${key}`, {
+      method: 'POST',
+      headers,
+    });
+    const { token } = await reply.json();
+    expect(token).toEqual(expect.any(String));
+    const file = [new ArrayBuffer(4), { contentType: 'image/jpeg' }];
+    return async () => !(await anonymous.storage.from(bucket).uploadToSignedUrl(key, token, ...file)).error;
+  }
+  const keyOf = (name, report = randomUUID()) => `${resident.id}/${report}/${name}.jpg`;
+  const [added, replaced] = [await sign(resident, keyOf('added', id)), await sign(resident, keyOf('shown', id))];
+  const loose = await Promise.all([1, 2, 3, 4, 5].map((name) => sign(resident, keyOf(name))));
+  const [orphan, picture] = [await sign(resident, keyOf('orphan')), await sign(editor, 'late.jpg', 'content-pictures')];
+
+  await uploadPhoto(resident.client, keyOf('shown', id), 'the lamp');
+  await setStatus('reports', await fileReport(resident, { id, photo_keys: [keyOf('shown', id)] }), 'accepted');
+  expect([await added(), await replaced()]).toEqual([false, false]);
+  expect(String(await storedPhoto(keyOf('shown', id)))).toBe('the lamp');
+  expect((await uploadPhoto(resident.client, keyOf('shown', id))).error.statusCode).toBe('409');
+  // What hosted Storage does for a link that was signed with "upsert".
+  await expect(sql(`update storage.objects set version = 'next' where name = $1`, keyOf('shown', id))).rejects.toThrow(
+    'cannot be replaced',
+  );
+
+  const filler = keyOf('filler').slice(0, -4);
+  await sql(
+    `insert into storage.objects (bucket_id, name) select 'report-photos', $1 || n || '.jpg' from generate_series(1, 318) n`,
+    filler,
+  );
+  expect((await Promise.all(loose.map((use) => use()))).filter(Boolean)).toHaveLength(2);
+
+  await resident.client.functions.invoke('delete-account');
+  await sql(`select private.set_role($1, 'resident')`, editor.email);
+  expect([await orphan(), await picture(), await photoKeysOf(resident)]).toEqual([false, false, []]);
 });

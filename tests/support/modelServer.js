@@ -29,6 +29,9 @@ const pageOf = (items) => ({
 export const uploadReportPhoto = (userId, key, bytes) =>
   request(userId, () => server.photos.set(key, Buffer.from(bytes).toString()));
 
+export const fetchStoredPhotoKeys = (userId, id) =>
+  request(userId, () => [...server.photos.keys()].filter((key) => key.includes(id)));
+
 export const removeUnusedPhotos = (userId, keys) =>
   request(userId, () => {
     for (const key of keys)

@@ -5,6 +5,8 @@ import { privateDataWiped, selectUserId, userChanged } from '@/store/account/sli
 import { connectionReported } from '@/store/core/connection';
 import { pageRead } from '@/store/core/collections/lists';
 import { createStore } from '@/store/createStore';
+import { saveDraft } from '@/store/drafts/actions';
+import { draftDiscarded } from '@/store/drafts/slice';
 import { startOutboxListener } from '@/store/listeners/outbox';
 import { startPhotoCleanupListener } from '@/store/listeners/photoCleanup';
 import { queueReport } from '@/store/outbox/queue';
@@ -40,11 +42,13 @@ const steps = {
   submit(photoCount) {
     const [userId, description] = [selectUserId(store.getState()), randomUUID()];
     if (!userId) return;
-    const photos = Array.from({ length: photoCount }, (_, index) => `${description} photo ${index}`);
-    for (const photo of photos) phone.files.set(photo, photo);
-    const draft = { category: 'road', description, address: 'Here', photos: photos.map((uri) => ({ uri })) };
-    store.dispatch(queueReport(randomUUID(), userId, draft)).then(
-      () => confirmed.push({ userId, description, photos }),
+    const photos = Array.from({ length: photoCount }, () => randomUUID());
+    for (const photo of photos) phone.files.set(`${phone.documents}/outbox/${photo}.jpg`, photo);
+    const draft = { category: 'road', description, address: 'Here', photos };
+    // As the form does, which keeps the photos from being swept away.
+    const draftId = store.dispatch(saveDraft({ key: '/report', values: draft }));
+    store.dispatch(queueReport(userId, draft)).then(
+      () => store.dispatch(draftDiscarded(draftId)) && confirmed.push({ userId, description, photos }),
       // She was told that it is not stored, and still has the form.
       () => {},
     );

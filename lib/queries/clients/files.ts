@@ -1,9 +1,7 @@
-import { MINUTE } from '@/constants/durations';
 import { Failure } from '@/lib/rules/failure';
 import { asUser } from './privateClient';
+import { uploadFetch } from './uploadFetch';
 
-// Enough for the largest photo on one bar of signal.
-const UPLOAD_LIMIT = 3 * MINUTE;
 const ALREADY_THERE = '409';
 
 // Storage answers 400, with the real code in the body.
@@ -21,7 +19,7 @@ export const uploadJpeg = (userId: string, bucket: string, key: string, bytes: A
       const { error } = await client.storage.from(bucket).upload(key, bytes, { contentType: 'image/jpeg' });
       if (error && error.statusCode !== ALREADY_THERE) throw storageFailure(error);
     },
-    UPLOAD_LIMIT,
+    { fetch: uploadFetch },
   );
 
 export const removeFiles = (userId: string, bucket: string, keys: string[]): Promise<void> =>

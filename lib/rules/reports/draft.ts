@@ -2,14 +2,15 @@ import * as v from 'valibot';
 import { limits } from '@/constants/limits';
 import { reportTexts } from '@/constants/texts/reports';
 import { characterCount, typedText } from '../typedText';
-import { reportCategories, type Report, type ReportFields } from './report';
+import { positionOf } from './labels';
+import { reportCategories, type ReportFields } from './report';
 
 export const reportDraftSchema = v.pipe(
   v.object({
     category: v.picklist(reportCategories, reportTexts.categoryNeeded),
     description: typedText(limits.shortestReport, limits.report),
-    /** A file just picked, or the key of one that is already in Storage. */
-    photos: v.array(v.union([v.object({ uri: v.string() }), v.object({ key: v.string() })])),
+    /** By name. Each is in Storage if the report already has it, and otherwise kept on the phone. */
+    photos: v.array(v.string()),
     position: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
     address: typedText(0, limits.place),
   }),
@@ -33,12 +34,12 @@ export const blankReport: Partial<ReportDraft> = {
   address: '',
 };
 
-export const draftOf = ({ category, description, photoKeys, lat, lng, address }: Report): ReportDraft => ({
-  category,
-  description,
-  photos: photoKeys.map((key) => ({ key })),
-  position: lat === null || lng === null ? null : { lat, lng },
-  address: address ?? '',
+export const draftOf = (fields: ReportFields, photos: string[]): ReportDraft => ({
+  category: fields.category,
+  description: fields.description,
+  photos,
+  position: positionOf(fields),
+  address: fields.address ?? '',
 });
 
 export const fieldsOf = ({ category, description, position, address }: ReportDraft): ReportFields => ({

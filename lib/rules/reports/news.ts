@@ -6,6 +6,7 @@ export const latestUpdate = ({ history }: Report): ReportUpdate | undefined => h
 
 /** Her own report is never new to her, only updated. */
 export const reportRevision = (report: Report): Revision => ({
+  kind: 'reports',
   id: report.id,
   appearedAt: 0,
   changedAt: latestUpdate(report)?.at ?? 0,

@@ -18,7 +18,9 @@ export const outboxItemSchema = v.object({
   ownerId: v.string(),
   payload: reportFieldsSchema,
   /** By name, not by path: the app's folder moves when it is updated. */
-  photos: v.array(v.object({ name: v.string(), isUploaded: v.boolean() })),
+  photos: v.array(v.string()),
+  /** The draft that it came from, which a kill can leave behind. */
+  draftId: v.optional(v.string()),
   attempts: v.number(),
   nextTryAt: v.number(),
   /** Why it is no longer tried: a refusal's reason, or GAVE_UP. */
@@ -28,18 +30,31 @@ export const outboxItemSchema = v.object({
 
 export type OutboxItem = v.InferOutput<typeof outboxItemSchema>;
 
+/** Work on the server that is written down before it can become necessary, so a kill cannot skip it. */
+export const cleanupSchema = v.object({
+  id: v.string(),
+  ownerId: v.string(),
+  reportId: v.string(),
+  /** Photos to remove, unless the report names them by then. */
+  photos: v.array(v.string()),
+  deletesReport: v.boolean(),
+});
+
+export type Cleanup = v.InferOutput<typeof cleanupSchema>;
+
 /** A wait longer than any pause means that the phone's clock was set back. */
 export const timeUntilDue = ({ nextTryAt }: OutboxItem, now: number): number =>
   nextTryAt - now > LONGEST_PAUSE ? 0 : Math.max(0, nextTryAt - now);
 
-/** Being offline, or waiting for a session, uses no attempt. */
+/** Being offline, waiting for a session, or a try ahead of its time uses no attempt. */
 export function afterFailure(
   item: OutboxItem,
   { kind, reason }: Failure,
-  isOffline: boolean,
+  { isOffline, isEarly }: { isOffline: boolean; isEarly: boolean },
   now: number,
 ): Partial<OutboxItem> {
   if (kind === 'refused') return { failure: reason };
+  if (isEarly) return {};
   if (kind === 'noSession' || (kind === 'unreachable' && isOffline)) return { nextTryAt: now + WHILE_WAITING };
   const attempts = item.attempts + 1;
   return {

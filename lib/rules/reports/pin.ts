@@ -5,6 +5,7 @@ export type Position = { lat: number; lng: number };
 export type Offset = { north: number; east: number };
 export type Origin = { position: Position; kind: 'device' | 'saved' };
 
+export const STILL: Offset = { north: 0, east: 0 };
 export const PIN_REACH = 100;
 const METRES_PER_DEGREE = 111_320;
 

@@ -8,8 +8,8 @@ export const reportMoves: Record<Report['status'], Report['status'][]> = {
   rejected: [],
 };
 
-export const needsReply = (status: string): boolean => status === 'rejected';
+export const isFinal = (status: Report['status']): boolean => reportMoves[status].length === 0;
 
 export const isLocked = (report: Report): boolean => report.status !== 'submitted';
 
-export const isOpen = (report: Report): boolean => reportMoves[report.status].length > 0;
+export const isOpen = (report: Report): boolean => !isFinal(report.status);

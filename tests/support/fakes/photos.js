@@ -1,15 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { askFor, phone } from '../phone';
+import { onPhoneReset, phone } from '../phone';
+import { askWithChoice } from './permissions';
 
-function cached(content) {
-  const uri = `file:///cache/${randomUUID()}.jpg`;
+onPhoneReset(() => ({ cameraStaysOpen: false, pendingPhotos: [] }));
+
+function cached(folder, content) {
+  const uri = `file:///cache/${folder}/${randomUUID()}.jpg`;
   phone.files.set(uri, content);
-  return { uri };
+  return { uri, mimeType: 'image/jpeg' };
 }
 
-export const requestCameraPermissionsAsync = () => askFor('camera');
-export const launchImageLibraryAsync = async () => ({ assets: phone.nextPhotos.splice(0).map(cached) });
-export const launchCameraAsync = launchImageLibraryAsync;
+const picked = (photos) => ({ assets: photos.splice(0).map((content) => cached('ImagePicker', content)) });
+
+export const requestCameraPermissionsAsync = () => askWithChoice('camera');
+export const launchImageLibraryAsync = async () => picked(phone.nextPhotos);
+export const launchCameraAsync = () => (phone.cameraStaysOpen ? new Promise(() => {}) : launchImageLibraryAsync());
+export const getPendingResultAsync = async () => (phone.pendingPhotos.length > 0 ? picked(phone.pendingPhotos) : null);
 
 export const SaveFormat = { JPEG: 'jpeg' };
 
@@ -17,9 +23,10 @@ export const SaveFormat = { JPEG: 'jpeg' };
 export const ImageManipulator = {
   manipulate: (uri) => ({
     release() {},
-    renderAsync: async () => ({
-      release() {},
-      saveAsync: async ({ format }) => cached(`${format} of ${phone.files.get(uri)}`),
-    }),
+    async renderAsync() {
+      const content = phone.files.get(uri);
+      if (content === 'unreadable') throw new Error('Not a picture');
+      return { release() {}, saveAsync: async ({ format }) => cached('ImageManipulator', `${format} of ${content}`) };
+    },
   }),
 };

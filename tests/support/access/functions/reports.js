@@ -43,8 +43,10 @@ export const functions = {
   ...sqlFunction(
     'inbox',
     DISPATCHER,
-    withReport(() => ({ is_open: true })),
+    withReport(() => ({ search: 'lamp' })),
   ),
+  ...sqlFunction('open_report_count', [...DISPATCHER, 'otherDispatcher']),
+  ...sqlFunction('my_stored_photos', OWNER, async (scene) => ({ item_id: (await scene.report('submitted', 1)).id })),
   ...sqlFunction('inbox_report', DISPATCHER, aReport),
   ...sqlFunction(
     'answer_report',
