@@ -12,6 +12,7 @@ export const EventScreen = ({ id }: ScreenProps<'event'>): ReactElement => (
     title={eventTexts.title}
     source={eventSource}
     id={id}
+    preview={(summary) => <EventDetail event={summary} />}
     actions={(event) => <ShareButton message={eventMessage(event)} />}
   >
     {(event) => <EventDetail event={event} />}

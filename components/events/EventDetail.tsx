@@ -3,7 +3,7 @@ import { eventTexts } from '@/constants/texts/events';
 import { useClearMark } from '@/hooks/useClearMark';
 import { useClock } from '@/hooks/useClock';
 import { pictureUrl } from '@/lib/queries/pictures';
-import type { TownEvent } from '@/lib/rules/events/event';
+import type { EventSummary, TownEvent } from '@/lib/rules/events/event';
 import { eventTimeFacts, isOver } from '@/lib/rules/events/labels';
 import { eventRevision } from '@/lib/rules/revisions';
 import { Callout } from '../ui/Callout';
@@ -14,8 +14,10 @@ import { Picture } from '../ui/Picture';
 import { Pill } from '../ui/Pill';
 import { CalendarButton } from './CalendarButton';
 
-export function EventDetail({ event }: { event: TownEvent }): ReactElement {
-  useClearMark(eventRevision(event));
+/** Takes a summary while the description has not arrived. */
+export function EventDetail({ event }: { event: EventSummary | TownEvent }): ReactElement {
+  const isWhole = 'description' in event;
+  useClearMark(isWhole ? eventRevision(event) : null);
   const hasEnded = useClock((now) => isOver(event, now));
   return (
     <>
@@ -24,7 +26,7 @@ export function EventDetail({ event }: { event: TownEvent }): ReactElement {
       <Headline
         pills={<Pill text={eventTexts.categories[event.category]} fill="festive" />}
         title={event.title}
-        townText={event.description}
+        townText={isWhole ? event.description : undefined}
       />
       <Card divided>
         {eventTimeFacts(event).map((fact, index) => (
@@ -32,7 +34,7 @@ export function EventDetail({ event }: { event: TownEvent }): ReactElement {
         ))}
         <Fact icon="map-pin" name={eventTexts.facts.venue} text={event.venue} isLinked />
       </Card>
-      {!hasEnded && <CalendarButton event={event} />}
+      {isWhole && !hasEnded && <CalendarButton event={event} />}
     </>
   );
 }

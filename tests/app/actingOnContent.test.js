@@ -73,26 +73,31 @@ test('an event that ends while it is open says so, and no longer offers the cale
   await seeNo('Add to calendar');
 });
 
-test('a moved event is marked until it is opened, and a news item until its text was shown', async () => {
+test('a moved event and a news item stay marked until their text was shown', async () => {
   await addEvent();
   await openApp();
   await seeDashboard();
   await sql(`update events set venue = 'The green'`);
   await addNews();
-  network.spoil('body_html', faults.serverError);
+  for (const part of ['body_html', 'content_details', 'content_item']) network.spoil(part, faults.serverError);
   await refresh();
 
-  await tap(/^Updated, Concert, .*The green/);
-  await see('Add to calendar');
+  const marked = [/^Updated, Concert, .*The green/, /^New, Budget adopted/];
+  await tap(marked[0]);
+  await see('The green');
+  await seeNo('Add to calendar');
   await tap('Back');
-  await seeLabel(/^Concert/);
-
-  await tap(/^New, Budget adopted/);
+  await tap(marked[1]);
   await see('Couldn’t load this');
   await tap('Back');
+
   network.mend();
-  await tap(/^New, Budget adopted/);
+  await tap(marked[0]);
+  await see('Add to calendar');
+  await tap('Back');
+  await tap(marked[1]);
   await seeLabel('Budget adopted');
   await tap('Back');
+  await seeLabel(/^Concert, /);
   await seeLabel(/^Budget adopted, /);
 });
