@@ -6,6 +6,8 @@ import { Text } from './Text';
 
 type Props = Omit<ComponentProps<typeof Text>, 'children'> & { text: string };
 
+const onOneLine = (text: string): string => text.replaceAll(' ', '\u00A0');
+
 /**
  * What the town wrote, with its phone numbers, web and e-mail addresses as links. Never for a resident's text.
  * A screen reader cannot reach the links inside a Touch, or inside a View that is `accessible`.
@@ -31,7 +33,7 @@ export function LinkedText({ text, ...props }: Props): ReactElement {
               void open(url);
             }}
           >
-            {part}
+            {url.startsWith('tel:') ? onOneLine(part) : part}
           </Text>
         ) : (
           part

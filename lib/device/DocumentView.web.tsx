@@ -1,13 +1,17 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { DocumentViewProps } from './DocumentView';
 
+/** The browser fetches those that failed, and has the others in memory. A background needs a new fragment for that. */
+function retryPictures(page: Document | null | undefined, attempt: number): void {
+  page?.querySelectorAll('img').forEach((picture) => picture.replaceWith(picture.cloneNode()));
+  page?.querySelectorAll<HTMLElement>('[style]').forEach(({ style }) => {
+    style.backgroundImage = style.backgroundImage.replace(/(#\d+)?"\)$/, `#${attempt}")`);
+  });
+}
+
 export function DocumentView({ html, label, background, pictureAttempt, onLink }: DocumentViewProps): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
-  // A copy asks for its picture again, and gets one that had loaded from memory.
-  useEffect(() => {
-    const pictures = frame.current?.contentDocument?.querySelectorAll('img, [style]');
-    pictures?.forEach((picture) => picture.replaceWith(picture.cloneNode()));
-  }, [pictureAttempt]);
+  useEffect(() => retryPictures(frame.current?.contentDocument, pictureAttempt), [pictureAttempt]);
 
   const adopt = (page: Document | null): void => {
     document.fonts.forEach((face) => page?.fonts.add(face));

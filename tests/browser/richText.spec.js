@@ -50,7 +50,7 @@ test('a cover that failed once is fetched again by Refresh, and the reader keeps
   await article.locator('html').evaluate((html) => html.scrollTo(0, 100));
   await page.unroute(`**/${cover_key}`);
 
-  const isCover = (reply) => reply.url().endsWith(cover_key) && reply.frame() !== page.mainFrame();
+  const isCover = (reply) => reply.url().includes(cover_key) && reply.frame() !== page.mainFrame();
   const [cover] = await Promise.all([page.waitForResponse(isCover), button(page, 'Refresh').click()]);
   expect([cover.status(), await article.locator('html').evaluate(({ scrollTop }) => scrollTop)]).toEqual([200, 100]);
 });

@@ -17,6 +17,7 @@ h1, h2, h3, h4, h5, h6, b, strong, th { font-weight: 600 }
 header h1 { font-size: 1.33rem; margin: 0 }
 header p { color: ${palette.muted}; font-size: 0.87rem; margin: 4px 0 16px }
 a[href] { color: ${palette.brand} }
+a[href^="tel:"] { display: inline-block }
 img { max-width: 100%; position: relative }
 img::after { content: attr(alt); position: absolute; inset: 0; background: ${palette.page}; color: ${palette.muted} }
 .cover { height: 190px; border-radius: 16px; margin-bottom: 16px; background: ${palette['info-wash']} center / cover }
