@@ -3,10 +3,9 @@ import { useController } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
 import { useFieldWork } from '@/hooks/useCheckedForm';
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useUser } from '@/hooks/useUser';
 import { newId } from '@/lib/device/ids';
-import { readPhoto } from '@/lib/device/photoFiles';
+import { pickPhotos } from '@/lib/device/photos';
 import { pictureUrl } from '@/lib/queries/pictures';
 import { uploadPicture } from '@/lib/queries/staffPictures';
 import { failureText } from '@/lib/rules/failureText';
@@ -14,19 +13,28 @@ import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Picture } from '../ui/Picture';
 
+/** Its message is the picker's, and is written for people. */
+class PickProblem extends Error {}
+
+const describe = (error: unknown): string =>
+  error instanceof PickProblem ? error.message : staffTexts.pictureFailed(failureText(error));
+
 export function PictureField({ name }: { name: string }): ReactElement {
   const user = useUser();
   const { field, fieldState } = useController({ name });
-  const inTurn = useFieldWork(name, (error) => staffTexts.pictureFailed(failureText(error)));
-  const pick = usePhotoPicker();
+  const inTurn = useFieldWork(name, describe);
   const label = staffTexts.fields.picture;
 
   async function choose(): Promise<void> {
-    const [uri] = await pick('library', 1);
-    if (!uri || !user) return;
+    const {
+      jpegs: [jpeg],
+      problem,
+    } = await pickPhotos('library', 1);
+    if (problem) throw new PickProblem(problem);
+    if (!jpeg || !user) return;
     // Random, since whoever knows a key can see the picture, also a draft's.
     const key = `${newId()}.jpg`;
-    await uploadPicture(user.id, key, await readPhoto(uri));
+    await uploadPicture(user.id, key, jpeg);
     field.onChange(key);
   }
 

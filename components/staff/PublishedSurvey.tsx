@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import * as v from 'valibot';
 import { staffTexts } from '@/constants/texts/staff';
 import { useClock } from '@/hooks/useClock';
 import { useList } from '@/hooks/useList';
@@ -10,7 +9,7 @@ import { isScheduled } from '@/lib/rules/staff/labels';
 import type { ContentStatus, Editable } from '@/lib/rules/staff/staffItem';
 import { surveyDeadline } from '@/lib/rules/surveys/labels';
 import type { Comment } from '@/lib/rules/surveys/results';
-import { isOpen, surveySchema } from '@/lib/rules/surveys/survey';
+import { isOpen, type Survey } from '@/lib/rules/surveys/survey';
 import { commentList, saveContent, staffResultsSource } from '@/store/staff/editor';
 import { SurveyResults } from '../surveys/SurveyResults';
 import { DangerButton } from '../ui/DangerButton';
@@ -29,10 +28,16 @@ const renderComment = ({ texts }: Comment): ReactElement => (
   </>
 );
 
+function asResidentsGetIt(saved: Editable): Survey {
+  const draft = draftOf('surveys', saved);
+  const status = draft.status === 'open' ? 'open' : 'closed';
+  return { ...saved, ...draft, status, digest: '', publishedAt: draft.opensAt, questionCount: draft.questions.length };
+}
+
 type Props = { userId: string; saved: Editable };
 
 function SurveyAnswers({ userId, saved, onClose }: Props & { onClose: () => Promise<unknown> }): ReactElement {
-  const survey = v.parse(surveySchema, saved);
+  const survey = asResidentsGetIt(saved);
   const { deadline, canClose } = useClock((now) => ({
     deadline: surveyDeadline(survey, now),
     canClose: isOpen(survey, now),

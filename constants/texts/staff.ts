@@ -76,13 +76,6 @@ export const staffTexts = {
   deleteDraft: 'Delete draft',
   deletion: { title: 'Delete this draft?', message: 'This cannot be undone.', action: 'Delete for good' },
   deleted: 'The draft has been deleted.',
-  status: {
-    title: 'Status',
-    keep: (name: string): string => `Keep: ${name}`,
-    note: 'Note',
-    save: 'Post update',
-    nothing: 'Choose a new status, or write something.',
-  },
   comments: 'Free-text answers',
   noComments: 'No free-text answers',
 };
@@ -121,5 +114,3 @@ export const questionTexts = {
   tooManyOptions: `A question can have at most ${limits.options} options.`,
   repeatedOption: 'Two options are the same.',
 };
-
-export const inboxTexts = { title: 'Report inbox', none: 'No reports for your department', reply: 'Public reply' };

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { limits } from '@/constants/limits';
 import { questionTexts, staffTexts } from '@/constants/texts/staff';
-import { alertSchema, alertTypes, severities, type TimelineEntry } from '../alerts/alert';
+import { alertTypes, severities, timelineEntrySchema, type TimelineEntry } from '../alerts/alert';
 import { eventCategories } from '../events/event';
 import { newsKinds } from '../news/newsItem';
 import { hasOptions, questionSchema, surveyKinds } from '../surveys/survey';
@@ -126,7 +126,8 @@ export const draftSchemas: { [Kind in Subject]: v.GenericSchema<unknown, Drafts[
 export const draftOf = <Kind extends Subject>(subject: Kind, saved: object): Drafts[Kind] =>
   v.safeParse(draftSchemas[subject], saved).output as Drafts[Kind];
 
-export const alertTimelineOf = (saved: Editable): TimelineEntry[] => v.parse(alertSchema, saved).timeline;
+export const alertTimelineOf = ({ timeline = [] }: Editable): TimelineEntry[] =>
+  v.parse(v.array(timelineEntrySchema), timeline);
 
 /** The switch starts on for a critical alert, and off for others. */
 export const notifies = ({ notify }: Pick<Drafts['alerts'], 'notify'>, saved: Drafts['alerts'] | undefined): boolean =>
