@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type { Revision } from '../marks';
 import { digest, instant } from '../values';
 
 export const alertTypes = ['outage', 'fault', 'disruption', 'other'] as const;
@@ -65,9 +64,3 @@ export const withLastEntries = (alert: Alert, count: number): Alert =>
 export type Alert = v.InferOutput<typeof alertSchema>;
 export type AlertSummary = v.InferOutput<typeof alertSummarySchema>;
 export type TimelineEntry = v.InferOutput<typeof timelineEntrySchema>;
-
-export const alertRevision = ({ id, publishedAt, updatedAt }: AlertSummary): Revision => ({
-  id,
-  appearedAt: publishedAt,
-  changedAt: updatedAt,
-});

@@ -35,4 +35,3 @@ const resolvedWithin = (days: number): Listing<AlertSummary> => ({
 export const resolvedAlerts = resolvedWithin(30);
 /** As far back as the dashboard's reply goes. */
 export const recentlyResolvedAlerts = resolvedWithin(14);
-export const justResolvedAlerts = resolvedWithin(1);

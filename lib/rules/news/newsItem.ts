@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type { Revision } from '../marks';
 import { digest, instant } from '../values';
 
 export const newsKinds = ['article', 'announcement', 'news'] as const;
@@ -16,10 +15,3 @@ export const newsItemSchema = v.object({
 });
 
 export type NewsItem = v.InferOutput<typeof newsItemSchema>;
-
-export const newsRevision = ({ id, publishedAt, createdAt, updatedAt }: NewsItem): Revision => ({
-  id,
-  // An imported item can be dated before it appeared.
-  appearedAt: Math.max(publishedAt, createdAt),
-  changedAt: updatedAt,
-});
