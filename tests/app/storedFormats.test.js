@@ -1,6 +1,8 @@
+import release from '../fixtures/saved-signed-in-1.0.0.json';
 import { closeApp, openApp, pass } from '../support/app';
+import { network } from '../support/network';
 import { phone } from '../support/phone';
-import { openAppAs, see, seeLabel, seeSwitch, tap } from '../support/resident';
+import { openAppAs, openTab, see, seeLabel, seeSwitch, tap, typed } from '../support/resident';
 import { person, sql, storedPhoto } from '../support/town';
 
 const REPORT = '0b6f1c1e-52c5-4d0b-9d55-3f1f6f3a7c01';
@@ -56,4 +58,48 @@ test('the account, outbox and notification settings of version 1 open whole', as
   await tap('Notification settings');
   await pass(100);
   for (const name of ['News', /^Quiet hours/]) expect(await seeSwitch(name)).toBeChecked();
+});
+
+const expiredSession = (user) => JSON.stringify({ access_token: 'old', refresh_token: 'old', expires_at: 1, user });
+
+test('a phone with something under every key of the first release upgrades offline, and shows all of it', async () => {
+  jest.setSystemTime(release.savedAt);
+  phone.storage = new Map(Object.entries(release.saved));
+  phone.files = new Map(Object.entries(release.files));
+  phone.storage.set('resident:session', expiredSession(JSON.parse(release.saved['resident:account']).data.user));
+  network.setAirplaneMode(true);
+  const html = async (label) => (await seeLabel(label)).props.source.html;
+
+  await openApp();
+  await tap(/No water/);
+  for (const text of ['A main has burst.', 'A tanker stands by the school.']) await see(text);
+  await tap('Back');
+  await tap(/^Concert/);
+  await see('Doors open at six.');
+  await tap('Back');
+  await tap(/^Budget adopted/);
+  expect(await html('Budget adopted')).toContain('By 14 votes to 3.');
+  await tap('Back');
+  await tap(/You have responded$/);
+  expect(await typed('Anything else?')).toBe('More benches');
+
+  await openTab('More');
+  await tap('Surveys');
+  await see(/Playground/);
+  await tap('Back');
+  await tap('Accessibility declaration');
+  expect(await html('Accessibility declaration')).toContain('We aim to serve everyone.');
+  await tap('Back');
+  await tap('Staff panel');
+  await tap('Manage events');
+  await see('Concert');
+  await openTab('More');
+  await tap('My reports');
+  await see('A sofa has been dumped here.');
+  await tap(/The lamp is dark/);
+  await see('A crew comes on Tuesday.');
+
+  await pass(500);
+  expect(phone.log.filter((line) => line.includes('restore'))).toEqual([]);
+  expect([...phone.files]).toEqual(Object.entries(release.files));
 });

@@ -16,6 +16,8 @@ beforeEach(async () => {
   await database.connect();
   await database.query(`begin; drop schema private, public cascade; create schema public;
     grant usage on schema public to anon, authenticated, service_role`);
+  for (const { policyname } of await rows(`select policyname from pg_policies where schemaname = 'storage'`))
+    await database.query(`drop policy "${policyname}" on storage.objects`);
   // The buckets are there already.
   for (const name of migrations.filter((name) => name <= LAST_OF_FIRST_RELEASE))
     await database.query(read(name).replace(/insert into storage\.buckets[^;]*;/, ''));
@@ -44,6 +46,16 @@ test('every row of every table of the first release is still there, with the sam
     expect([name, after.length]).toEqual([name, items.length]);
     expect([name, after]).toEqual([name, expect.arrayContaining(items.map((item) => expect.objectContaining(item)))]);
   }
+});
+
+test('shapes that the first release accepted and the app cannot read are repaired, with their contents', async () => {
+  const [{ photo_keys }] = await rows('select photo_keys from reports');
+  await database.query(`update reports set photo_keys = array[photo_keys]; update devices set topics = array[topics];
+    update questions set options = array[options] where text = 'What first?'`);
+  await upgrade();
+  expect(
+    await rows(`select photo_keys, topics, options from reports, devices, questions where text = 'What first?'`),
+  ).toEqual([{ photo_keys, topics: ['alerts'], options: ['Trees', 'Benches'] }]);
 });
 
 test('after the upgrade residents read the same content, and every row can still be updated', async () => {
