@@ -1,11 +1,11 @@
 import { closeApp, openApp, pass, reopenApp, setAppState } from '../support/app';
-import { addAlert, addEvent, addNews, inDays, setStatus } from '../support/content';
+import { addAlert, addEvent, addNews, fileReport, inDays, setStatus } from '../support/content';
 import { notify } from '../support/feed';
 import { faults, network } from '../support/network';
 import { awaitDelivery, bannersEverShown, subscribe, tray } from '../support/notifications';
 import { phone } from '../support/phone';
-import { labels, openTab, see, seeDashboard, seeLabel, seeLabels, tap } from '../support/resident';
-import { column, sql } from '../support/town';
+import { labels, openAppAs, openTab, see, seeDashboard, seeLabel, seeLabels, tap } from '../support/resident';
+import { column, person, sql } from '../support/town';
 
 const titles = () => bannersEverShown().map(([title]) => title);
 const critical = (title, row) => addAlert({ title, severity: 'critical', ...row });
@@ -30,6 +30,32 @@ test('a choice made offline is registered on reconnecting; only those topics arr
   await reopenApp();
   await pass(1000);
   expect(titles().sort()).toEqual(['Budget adopted', 'No water']);
+});
+
+test('an idle, subscribed and signed-in app asks only for the dashboard, three times a minute', async () => {
+  await subscribe('Alerts');
+  await closeApp();
+  await openAppAs(await person());
+  await pass(25_000);
+  network.requests.length = 0;
+  await pass(60_000);
+  expect([...new Set(network.requests.map((url) => new URL(url).pathname))]).toEqual(['/rest/v1/rpc/dashboard']);
+  expect(network.requests.length).toBeLessThanOrEqual(3);
+});
+
+test('without the permission, a reply to her report shows in the open app, and goes at sign-out', async () => {
+  phone.refuses.add('notifications');
+  const owner = await person();
+  const report = await fileReport(owner);
+  await openAppAs(owner, '/sign-in');
+  await pass(4000);
+  await setStatus('reports', report, 'accepted');
+  await notify();
+  await checkAgain();
+  await seeLabel(`${report.number}, Your report, Accepted`);
+  await openTab('More');
+  await tap('Sign out');
+  await seeLabels(/Your report, Accepted/, []);
 });
 
 test('quiet hours let through only what is about a critical alert, its all-clear too', async () => {
