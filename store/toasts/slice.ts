@@ -29,11 +29,14 @@ export const toastsSlice = createSlice({
   extraReducers: (builder) => builder.addCase(privateDataWiped, (toasts) => toasts.filter(({ isUrgent }) => isUrgent)),
 });
 
-/** The newest urgent ones and the feedback show at once. Other news waits, and takes turns. */
+/** The newest urgent ones, alarms before all-clears, and the feedback show at once. Other news waits, and takes turns. */
 export const selectVisibleToasts = createSelector([(state: { toasts: ToastMessage[] }) => state.toasts], (toasts) => {
-  const urgent = toasts.filter(({ isUrgent }) => isUrgent).slice(-URGENT_AT_ONCE);
-  const first = [...urgent.reverse(), ...toasts.filter(({ link }) => !link)];
-  return first.length > 0 ? first : toasts.slice(0, 1);
+  const urgent = toasts
+    .filter(({ isUrgent }) => isUrgent)
+    .reverse()
+    .sort((first, second) => Number(second.tone === 'critical') - Number(first.tone === 'critical'));
+  const atOnce = [...urgent.slice(0, URGENT_AT_ONCE), ...toasts.filter(({ link }) => !link)];
+  return atOnce.length > 0 ? atOnce : toasts.slice(0, 1);
 });
 
 export const { toastShown, toastClosed } = toastsSlice.actions;

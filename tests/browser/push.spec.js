@@ -28,7 +28,7 @@ test('2. Publishing an alert, which goes ahead of five lesser ones', async ({ pa
   expect((await banner(resident).boundingBox()).height).toBeLessThan(130);
   await banner(resident).click();
   await expect(shown(resident, 'The supply is off.')).toBeVisible();
-  await expect(resident).toHaveURL(`/alerts/${await column('select id from alerts')}`);
+  await expect(resident).toHaveURL(`/alerts/${await column("select id from alerts where severity = 'critical'")}`);
 });
 
 test('9. Report routing and notification', async ({ page: resident, otherPage: office }) => {

@@ -35,17 +35,21 @@ test.each([
   );
 });
 
-test('whatever waits, the newest urgent toast shows first, feedback shows, and no item has two', () => {
-  const toast = fc.record({ link: fc.constantFrom(undefined, ...'abcdef'), isUrgent: fc.boolean() });
+test('whatever waits, the newest alarm shows first, feedback shows, and no item has two', () => {
+  const toast = fc.record({
+    link: fc.constantFrom(undefined, ...'abcdef'),
+    tone: fc.constantFrom('critical', 'good', 'info'),
+  });
   fc.assert(
     fc.property(fc.array(toast, { minLength: 1, maxLength: 20 }), (drawn) => {
-      const sent = drawn.map(({ link, isUrgent }) => ({ link, isUrgent: isUrgent && !!link }));
+      const sent = drawn.map(({ link, tone }) => ({ link, tone, isUrgent: tone !== 'info' && !!link }));
       const toasts = sent.map(toastShown).reduce(toastsSlice.reducer, []);
       const visible = selectVisibleToasts({ toasts });
       const last = sent.at(-1);
       expect(new Set(toasts.map(({ link }) => link)).size).toBe(toasts.length);
       expect(visible.length).toBeLessThanOrEqual(4);
-      expect(!last.isUrgent || visible[0] === last).toBe(true);
+      const alarm = toasts.findLast(({ isUrgent, tone }) => isUrgent && tone === 'critical');
+      expect(!alarm || visible[0] === alarm).toBe(true);
       expect(!!last.link || visible.includes(last)).toBe(true);
     }),
   );
