@@ -2,7 +2,6 @@ import { pushService } from '@/lib/device/pushService';
 import { checkNow } from './dashboard/check';
 import { fetchAhead } from './dashboard/fetchAhead';
 import { sendDueReports } from './outbox/send';
-import { backoffReset } from './outbox/slice';
 import { feedTaken, followUpFeed } from './push/feed';
 import { receivePush } from './push/receive';
 import { syncBackgroundSchedule } from './push/schedule';
@@ -27,8 +26,7 @@ export async function checkInBackground({ dispatch, allRestored, saveNow }: AppS
     await dispatch(followUpFeed(checkNow()));
     await saveNow();
     await dispatch(fetchAhead());
-    dispatch(backoffReset());
-    await dispatch(sendDueReports());
+    await dispatch(sendDueReports(true));
     await dispatch(syncBackgroundSchedule());
     return true;
   } finally {
