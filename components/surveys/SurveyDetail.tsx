@@ -53,7 +53,7 @@ export function SurveyDetail({ survey, onDone }: { survey: Survey; onDone: () =>
   return (
     <>
       {(isClosed || counted) && (
-        <InView>
+        <InView spoken={counted ? surveyTexts.alreadyResponded : isFillingIn && surveyTexts.closed}>
           {isClosed && <Callout icon="lock" tone={isFillingIn ? 'warning' : 'muted'} text={surveyTexts.closed} />}
           {counted && <Callout icon="check-circle" tone="good" text={surveyTexts.alreadyResponded} />}
           <Caption text={counted ? surveyTexts.earlierAnswers : isFillingIn && surveyTexts.notSent} />
@@ -71,7 +71,7 @@ export function SurveyDetail({ survey, onDone }: { survey: Survey; onDone: () =>
             <QuestionField key={question.id} question={question} />
           ))}
           {step === 'backFromSignIn' && !isClosed && (
-            <InView>
+            <InView spoken={surveyTexts.pressSubmit}>
               <Callout icon="info" tone="info" text={surveyTexts.pressSubmit} />
             </InView>
           )}

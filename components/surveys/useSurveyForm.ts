@@ -45,8 +45,9 @@ export function useSurveyForm(survey: Survey): SurveyForm {
     if (Object.keys(answers).length === 0) return form.setError('root', { message: surveyTexts.nothingAnswered });
     if (!userId) return signInFirst();
     const isCounted = await dispatch(respond(userId, survey.id, answers));
-    if (isCounted) setStep('thanked');
-    announce(isCounted ? surveyTexts.thanksHelp : surveyTexts.alreadyResponded);
+    if (!isCounted) return;
+    setStep('thanked');
+    announce(surveyTexts.thanksHelp);
   }
 
   function submit(): unknown {

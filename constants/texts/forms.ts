@@ -1,4 +1,5 @@
 import { limits } from '../limits';
+import { commonTexts } from './common';
 import { grouped } from './numbers';
 import { surveyTexts } from './surveys';
 
@@ -59,6 +60,7 @@ export const formTexts = {
     session_not_stored: 'Your phone has no space to keep you signed in. Free some space, then send a new code.',
     session_ended: 'Your session has ended, so this was not done. Sign in, then try again.',
     responded_before: `${surveyTexts.alreadyResponded} The answers from your deleted account still count.`,
+    outdated: commonTexts.problemHelp.outdated,
     too_soon: 'Too many tries. Wait a minute and try again.',
   },
 };
