@@ -216,7 +216,7 @@ test('a note that arrives while the app is put away on that alert stays marked',
   await see('Status history');
   await pass(500);
   await addNote(alert, 'Digging.');
-  const reply = network.hold('content_details');
+  const reply = network.hold('content_item');
   await tap('Refresh');
   await reply.answered;
   setAppState('background');
