@@ -12,6 +12,15 @@ import { unsubscribeAll, watch } from '../core/watch';
 export function startRefreshListener(store: AppStore): Unsubscribe {
   const { dispatch, getState } = store;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let failuresSeen = new Set<unknown>();
+
+  // One lost request on a weak link must not leave its screen failed while the checks get through.
+  async function checkOnTime(): Promise<void> {
+    const { [dashboardRead.key]: ownFailure, ...others } = getState().requests;
+    const hasNewFailure = Object.values(others).some((request) => request?.failure && !failuresSeen.has(request));
+    failuresSeen = new Set(Object.values(others));
+    if ((await dispatch(load(dashboardRead))) && hasNewFailure && !ownFailure) dispatch(refetchRequested());
+  }
 
   function refetch(): void {
     if (!getState().appState.isInForeground) return;
@@ -48,10 +57,7 @@ export function startRefreshListener(store: AppStore): Unsubscribe {
       (request, before) => {
         clearTimeout(timer);
         if (request?.isPending || !getState().appState.isInForeground) return;
-        timer = setTimeout(
-          () => dispatch(load(dashboardRead)),
-          refreshDelay(request?.failuresInARow ?? 0, Math.random()),
-        );
+        timer = setTimeout(checkOnTime, refreshDelay(request?.failuresInARow ?? 0, Math.random()));
         // The server is back, so whatever else failed can try again.
         if (!request && before?.failure) dispatch(refetchRequested());
       },

@@ -66,6 +66,15 @@ test('loading, failed and empty are three different states', async () => {
   await see('No alerts were resolved in the last 30 days');
 });
 
+test('a list whose one request was lost is read again after the next check', async () => {
+  network.spoil('resolved_alerts', faults.cutOff, 1);
+  await openApp('/alerts');
+  await tap('Resolved');
+  await see('Couldn’t check for alerts');
+  await pass(23_000);
+  await see('No alerts were resolved in the last 30 days');
+});
+
 test.each([
   ['events', addEvent, 'Concert'],
   ['news_items', addNews, 'Budget adopted'],

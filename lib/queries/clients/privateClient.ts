@@ -1,7 +1,7 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import { SECOND } from '@/constants/durations';
 import { asFailure, Failure } from '@/lib/rules/failure';
-import { fetchUntilSilent, withTimeout } from './timeout';
+import { withTimeout } from './timeout';
 import { clientWithToken, type RunQuery } from './publicClient';
 import { parseResult } from './reply';
 import { currentSession } from './session';
@@ -32,9 +32,8 @@ async function tokenOf(userId: string): Promise<string> {
 export async function asUser<Result>(
   userId: string,
   work: (client: SupabaseClient) => Promise<Result>,
-  options: { fetch?: typeof fetch } | number = {},
+  { fetch: ownFetch }: { fetch?: typeof fetch } = {},
 ): Promise<Result> {
-  const ownFetch = typeof options === 'number' ? fetchUntilSilent(options) : options.fetch;
   const token = await tokenOf(userId);
   if (bound?.token !== token) bound = { token, client: clientWithToken(token) };
   try {

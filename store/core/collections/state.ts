@@ -118,7 +118,7 @@ export function afterConfirmation<Item>(
 ): CollectionState<Item> {
   const { summary } = state;
   if (!summary || summary.edition !== edition) return state;
-  const lists = listKey in state.checkedAt ? [listKey] : [];
+  const lists = listKey in state.checkedAt && !summary.hasUnreadable ? [listKey] : [];
   return {
     ...state,
     checkedAt: { ...state.checkedAt, ...stamped([...summary.ids, ...lists], serverTime) },

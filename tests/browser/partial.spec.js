@@ -1,0 +1,32 @@
+import { button, openDashboard, shown, test } from '../support/browser/fixtures';
+import { inEveryLook, inspect } from '../support/browser/inspection';
+import { addAlert, addNews, addNote, inDays } from '../support/content';
+
+const publish = (count, daysAgo) =>
+  Promise.all(
+    Array.from({ length: count }, (_, n) =>
+      addNews({ title: `Minutes of ${daysAgo + n} days ago`, published_at: inDays(-daysAgo - n) }),
+    ),
+  );
+
+inEveryLook(() => {
+  test('an alert without its details, and a list with a gap', async ({ page }) => {
+    await addNote(await addAlert({ severity: 'critical' }), 'A tanker stands by the school gate.');
+    await publish(3, 40);
+    await page.route(/content_(details|item)/, (route) => route.abort());
+    await openDashboard(page);
+    await page.getByText('No water').click();
+    await shown(page, /^Couldn’t load/).waitFor();
+    await inspect(page, 'alert-without-details');
+
+    await publish(30, 1);
+    await page.route('**/rpc/latest_news', (route) =>
+      route.request().postData()?.includes('after_id') ? route.abort() : route.continue(),
+    );
+    await page.getByRole('tab', { name: 'News' }).click();
+    await shown(page, 'Minutes of 20 days ago').scrollIntoViewIfNeeded();
+    await shown(page, 'Minutes of 42 days ago').scrollIntoViewIfNeeded();
+    await button(page, 'Retry').waitFor();
+    await inspect(page, 'list-with-gap');
+  });
+});
