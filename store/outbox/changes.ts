@@ -9,8 +9,7 @@ import { photoKey, photoName, type Report } from '@/lib/rules/reports/report';
 import { isLocked } from '@/lib/rules/reports/transitions';
 import { writeItem } from '../core/collections/items';
 import { isRestored } from '../core/persistence';
-import { draftDiscarded } from '../drafts/slice';
-import { myReportSource } from '../reports/actions';
+import { discardDraftsOf, myReportSource } from '../reports/actions';
 import type { Thunk } from '../types';
 import { inTurn } from './inTurn';
 import { storePhotos } from './photos';
@@ -36,10 +35,9 @@ const withCleanup =
 
 const sendDeletion =
   (ownerId: string, reportId: string): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  async (dispatch) => {
     await dispatch(writeItem(myReportSource(ownerId), reportId, () => removeReport(ownerId, reportId)));
-    for (const { id, key } of getState().drafts.items)
-      if (key === links.reportEditor(reportId)) dispatch(draftDiscarded(id));
+    dispatch(discardDraftsOf(links.reportEditor(reportId)));
   };
 
 export const deleteReport =

@@ -26,9 +26,6 @@ const outboxSlice = createSlice({
       // It may have been filed by a try whose reply was lost.
       state.cleanups.push({ id, ownerId, reportId: id, photos, deletesReport: true });
     },
-    backoffReset(state) {
-      for (const item of state.items) item.nextTryAt = 0;
-    },
     cleanupPlanned(state, { payload }: PayloadAction<Cleanup>) {
       state.cleanups = [...state.cleanups.filter(({ id }) => id !== payload.id), payload];
     },
@@ -67,8 +64,7 @@ const format: StoredFormat<OutboxState> = {
   schema: v.object({ items: v.array(outboxItemSchema), cleanups: v.array(cleanupSchema) }),
 };
 
-export const { itemQueued, itemChanged, itemDiscarded, backoffReset, cleanupPlanned, cleanupDone } =
-  outboxSlice.actions;
+export const { itemQueued, itemChanged, itemDiscarded, cleanupPlanned, cleanupDone } = outboxSlice.actions;
 
 export const itemRetried = (id: string): ReturnType<typeof itemChanged> =>
   itemChanged({ id, attempts: 0, nextTryAt: 0, failure: null });

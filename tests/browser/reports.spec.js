@@ -12,8 +12,8 @@ test.beforeEach(async ({ page }) => {
   await field(page, 'Address').fill('14 Station Road');
 });
 
-async function attach(page, buffer) {
-  page.once('filechooser', (chooser) => chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
+async function attach(page, buffer, mimeType = 'image/jpeg') {
+  page.once('filechooser', (chooser) => chooser.setFiles({ name: 'photo', mimeType, buffer }));
   await button(page, 'Choose photos').click();
 }
 
@@ -53,8 +53,24 @@ for (const [given, expected] of [
 
 test('a file that is no picture is turned down, and the report still goes', async ({ page }) => {
   await attach(page, Buffer.from('not a picture'));
-  await button(page, 'That picture could not be read. Try another.').click();
+  await shown(page, 'That picture could not be read. Try another.').waitFor();
   expect((await submit(page)).photo_keys).toEqual([]);
+});
+
+test('a dark logo on a transparent PNG outlives a reload with its form, and arrives on white', async ({ page }) => {
+  const logo = { input: { create: { width: 100, height: 100, channels: 3, background: 'black' } } };
+  const clear = { width: 300, height: 300, channels: 4, background: 'transparent' };
+  await attach(page, await sharp({ create: clear }).composite([logo]).png().toBuffer(), 'image/png');
+  await button(page, 'Photo 1').waitFor();
+  await page.waitForFunction(() => /"photos":\["/.test(localStorage.getItem('resident:drafts')));
+  await page.reload();
+  await expect(button(page, 'Photo 1').locator('img')).toHaveJSProperty('naturalWidth', 300);
+
+  const grey = await sharp(await storedPhoto((await submit(page)).photo_keys[0]))
+    .greyscale()
+    .raw()
+    .toBuffer();
+  expect([grey[0], grey[150 * 300 + 150]]).toEqual([255, 0]);
 });
 
 test('the pin can be dragged and nudged, and is stored where it was left', async ({ page }) => {
@@ -73,7 +89,7 @@ test('the pin can be dragged and nudged, and is stored where it was left', async
 
 test('a queued report and its photo outlive the page', async ({ page }) => {
   await attach(page, await sidewaysPhoto(800, 600));
-  await page.getByRole('img', { name: 'Photo 1' }).waitFor();
+  await button(page, 'Photo 1').waitFor();
   await page.route(`${local.url}/**`, () => {});
   await button(page, 'Submit').click();
   await shown(page, 'It is stored on this phone').waitFor();
