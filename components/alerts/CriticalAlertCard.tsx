@@ -15,7 +15,7 @@ import { TimedNote } from './TimedNote';
 /** The area and the note are clipped, so that three of these begin on the first screen. */
 export const CriticalAlertCard = memo(function CriticalAlertCard({ alert }: { alert: AlertSummary }): ReactElement {
   const labels = useAlertLabels(alert);
-  const isLargeText = useIsLargeText();
+  const noteLines = useIsLargeText() ? 5 : 2;
   return (
     <Touch
       link={links.alert(alert.id)}
@@ -28,12 +28,12 @@ export const CriticalAlertCard = memo(function CriticalAlertCard({ alert }: { al
       <Text size="subtitle" strong>
         {alert.title}
       </Text>
-      <IconLine icon="map-pin" text={labels.area.short} lines={isLargeText ? undefined : 1} />
+      <IconLine icon="map-pin" text={labels.area.short} />
       <IconLine icon="clock" text={cardTiming(alert, labels)} />
       {labels.note && (
         // The padding is on a view, since a browser draws a clipped text's next line into its own padding.
         <View className="mt-1 rounded-tile bg-card px-3 py-2">
-          <Text size="caption" numberOfLines={isLargeText ? 5 : 2}>
+          <Text size="caption" numberOfLines={noteLines}>
             <TimedNote note={labels.note} />
           </Text>
         </View>

@@ -9,14 +9,13 @@ type Props = {
   text: string;
   colour?: TextColour;
   strong?: boolean;
-  lines?: number;
   className?: string;
 };
 
-export const IconLine = ({ icon, text, colour, strong, lines, className = '' }: Props): ReactElement => (
+export const IconLine = ({ icon, text, colour, strong, className = '' }: Props): ReactElement => (
   <View className={`flex-row items-center gap-1.5 ${className}`}>
     <Icon name={icon} size="small" colour={colour} />
-    <Text size="caption" colour={colour} strong={strong} numberOfLines={lines} className="flex-1">
+    <Text size="caption" colour={colour} strong={strong} className="flex-1">
       {text}
     </Text>
   </View>

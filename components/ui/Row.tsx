@@ -14,7 +14,7 @@ type Props = Action & {
   titleLines?: number;
   caption?: string;
   captionLines?: number;
-  /** The latest word on it, clipped to two lines. */
+  /** The latest word on it, clipped. */
   note?: ReactNode;
   pills?: ReactNode;
   /** In place of the chevron. */
@@ -50,7 +50,7 @@ export function Row({
           </Text>
         )}
         {!!note && (
-          <Text size="caption" numberOfLines={2}>
+          <Text size="caption" numberOfLines={hasRoom ? 2 : 5}>
             {note}
           </Text>
         )}

@@ -19,7 +19,6 @@ export const alertTexts = {
   planned: 'Planned',
   yourStreet: 'Your street',
   andMorePlaces: (places: string, more: number): string => `${places} and ${counted(more, 'more place')}`,
-  among: (name: string): string => `${name}, in a wider area`,
   latest: (when: string): string => `Latest · ${when}`,
   isOver: 'This alert is over.',
   original: 'Before it was resolved, the alert said:',

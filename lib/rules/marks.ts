@@ -4,7 +4,7 @@ export const markedKinds = ['alerts', 'events', 'news', 'surveys', 'reports'] as
 
 export type MarkedKind = (typeof markedKinds)[number];
 
-export type Revision = { kind?: MarkedKind; id: string; appearedAt: number; changedAt: number };
+export type Revision = { kind: MarkedKind; id: string; appearedAt: number; changedAt: number };
 
 /** How far she has read one kind of item. */
 export type Reading = {
@@ -17,7 +17,7 @@ export type Reading = {
 const REMEMBERED = 500;
 
 export function markOf(revision: Revision, { readings }: { readings: Record<MarkedKind, Reading> }): Mark | null {
-  const { kind = 'news', id, appearedAt, changedAt } = revision;
+  const { kind, id, appearedAt, changedAt } = revision;
   const { since, opened } = readings[kind];
   const openedAt = opened[id];
   if (since === null || changedAt <= Math.max(since, openedAt ?? 0)) return null;

@@ -20,8 +20,7 @@ const seenSlice = createSlice({
       }
     },
     itemOpened({ readings }, { payload: revision }: PayloadAction<Revision>) {
-      const { kind = 'news' } = revision;
-      readings[kind] = afterOpening(readings[kind], revision);
+      readings[revision.kind] = afterOpening(readings[revision.kind], revision);
     },
     alertsShown(state, { payload: ids }: PayloadAction<string[]>) {
       state.shownAlerts = remembering(state.shownAlerts, ids);

@@ -73,8 +73,9 @@ inEveryLook(() => {
 test('three critical titles are on the first screen whatever their areas and notes, and the tab leads back up', async ({
   page,
 }) => {
-  const title = 'Evacuate now: the river has topped the flood wall at Millbrook and the lock';
-  const area = Array.from({ length: 40 }, (_, index) => `Brewery Yard Cottages ${index}`).join('\n');
+  const title =
+    'Evacuate now: the river has topped the flood wall at Millbrook and the lock, and homes on both banks are already cut off';
+  const area = Array.from({ length: 28 }, (_, index) => `The cottages behind the brewery ${index}`).join('\n');
   await loadDemoTown(local);
   await sql('delete from alerts');
   for (let count = 0; count < 3; count += 1)

@@ -140,7 +140,12 @@ test.each([
   [MANY, [], 'Mill Lane, Weir Street 1–47 and 5 more places'],
   ['Mill Street 1, 3, 5a\nOld Town', ['old town'], 'Old Town, Mill Street 1, 3, 5a'],
   ['Every home between the station and the far end of Weir Street', [], 'Every home between the station and the far…'],
-  ['Every home between the station and the far end of Weir Street', ['weir st'], 'Weir Street, in a wider area'],
+  [
+    'Every home between the station and the far end of Weir Street',
+    ['weir st'],
+    'Weir Street: Every home between the station…',
+  ],
+  ['Weir Street 1–47 (odd numbers only)', ['weir st'], 'Weir Street 1–47 (odd numbers only)'],
 ])('a row shortens %j, with streets %j, to "%s"', (area, names, expected) => {
   expect(areaLabels(area, names).short).toBe(expected);
 });

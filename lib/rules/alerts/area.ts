@@ -7,19 +7,23 @@ const LINE = 44;
 // What is left of that line beside "and 6 more places".
 const LEAD = 27;
 
-const clipped = (text: string): string =>
-  text.length <= LINE ? text : `${Array.from(text).slice(0, LINE).join('').replace(/ \S*$/, '')}…`;
+const clipped = (text: string, longest: number): string =>
+  text.length <= longest ? text : `${Array.from(text).slice(0, longest).join('').replace(/ \S*$/, '')}…`;
 
-/** The place with its house numbers, unless it is a sentence in which her street would be lost. */
-const ownLabel = ({ place, name }: OwnPlace): string => (place.length <= LEAD + 5 ? place : name);
+/** The place as written, with her street in front where clipping would lose it. */
+const ownLabel = ({ place, name }: OwnPlace): string =>
+  place.startsWith(name) || place.indexOf(name) + name.length <= LEAD ? place : `${name}: ${place}`;
 
 function shortList(own: OwnPlace[], others: string[]): string {
   const places = [...own.map(ownLabel), ...others];
   const whole = places.join(', ');
-  if (whole.length <= LINE || places.length === 1) return clipped(whole);
+  if (whole.length <= LINE || places.length === 1) return clipped(whole, LINE);
   const fitting = places.slice(0, LEAD).filter((_, index) => places.slice(0, index + 1).join(', ').length <= LEAD);
   const count = Math.max(1, Math.min(fitting.length, own.length || Infinity));
-  return alertTexts.andMorePlaces(clipped(places.slice(0, count).join(', ')), places.length - count);
+  // Her own street is never cut short.
+  const longest = Math.max(LEAD, (own[0]?.name.length ?? 0) + ': '.length);
+  const lead = clipped(places.slice(0, count).join(', '), longest);
+  return alertTexts.andMorePlaces(lead, places.length - count);
 }
 
 export type AreaLabels = {
@@ -33,11 +37,8 @@ export type AreaLabels = {
 export function areaLabels(area: string, streets: string[]): AreaLabels {
   const own = streets.length > 0 ? ownPlaces(area, streets) : [];
   const others = placesOf(area).filter((place) => !own.some((one) => one.place === place));
-  const short = shortList(own, others);
-  // A name that was taken out of a sentence must not pass for the whole area.
-  const isPart = own.some((one) => ownLabel(one) !== one.place) && own.length + others.length === 1;
   return {
-    short: isPart ? alertTexts.among(short) : short,
+    short: shortList(own, others),
     whole: [...own.map(({ place }) => place), ...others].join(', '),
     isOwn: own.length > 0,
   };
