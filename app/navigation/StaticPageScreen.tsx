@@ -18,10 +18,11 @@ export function StaticPageScreen({ slug, icon, children }: Props): ReactElement 
   const article = body?.bodyHtml.trim()
     ? { title: pageTexts.titles[slug], caption: pageTexts.updated(fullDate(body.updatedAt)), bodyHtml: body.bodyHtml }
     : undefined;
+  const isFirstLoad = checkedAt === null && read.problem === null;
   return (
     <Screen title={pageTexts.shortTitles[slug]} onRefresh={read.refresh}>
       <ArticlePage article={article} state={{ ...read, checkedAt }} empty={{ icon, title: pageTexts.unwritten[slug] }}>
-        {children}
+        {!isFirstLoad && children}
       </ArticlePage>
     </Screen>
   );

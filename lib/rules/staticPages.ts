@@ -1,4 +1,2 @@
 /** The rows of `static_pages` that the app shows. */
-export const pageSlugs = ['accessibility', 'privacy'] as const;
-
-export type PageSlug = (typeof pageSlugs)[number];
+export type PageSlug = 'accessibility' | 'privacy';

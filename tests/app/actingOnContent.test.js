@@ -77,7 +77,7 @@ test('a moved event and a news item stay marked until their text was shown', asy
   await addEvent();
   await openApp();
   await seeDashboard();
-  await sql(`update events set venue = 'The green'`);
+  await sql(`update events set venue = 'The green', description = 'Moved outdoors.'`);
   await addNews();
   for (const part of ['body_html', 'content_details', 'content_item']) network.spoil(part, faults.serverError);
   await refresh();

@@ -5,7 +5,9 @@ import { addNews, addPicture } from '../support/content';
 
 async function openArticle(page, body_html, row) {
   await page.goto(`/news/${(await addNews({ body_html, ...row })).id}`, { waitUntil: 'networkidle' });
-  return page.frameLocator('iframe');
+  const article = page.frameLocator('iframe');
+  await article.getByRole('heading', { level: 1 }).waitFor();
+  return article;
 }
 
 test('the end of a long article can be reached, and its link opens once, outside the app', async ({
