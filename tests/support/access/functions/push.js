@@ -10,7 +10,8 @@ export const functions = {
   ...sqlFunction('append_to_push_feed', NOBODY, () => ({ message: { id: randomUUID() }, to_topic: 'alerts' })),
   ...sqlFunction('register_device', NOBODY, () => ({ device_id: randomUUID(), chosen_topics: [] })),
   'function read_personal_feed': {
-    call: rpc('read_personal_feed', SIGNED_IN, () => ({ device_id: randomUUID() })),
+    // A deleted account's token still passes, and finds no device.
+    call: rpc('read_personal_feed', [...SIGNED_IN, 'deleted'], () => ({ device_id: randomUUID() })),
     'the owner’s personal entries': [
       OWNER,
       async (client, scene) => {
