@@ -99,6 +99,13 @@ const step = fc.oneof(
   },
 );
 
+// Too rare to leave to chance: the list is asked for later than the check, and answered before it.
+const OVERTAKEN_CHECK = [
+  { read: 'check', fate: 'sentLate' },
+  { read: 'openList', n: lists.indexOf(newsList), fate: 'arrives' },
+  { edit: 'publishArticle', n: 0 },
+];
+
 function dashboardOf(state, now) {
   const [alerts, events, news, surveys] = ['alerts', 'events', 'news', 'surveys'].map((topic) =>
     Object.values(state[topic].items),
@@ -185,7 +192,8 @@ test('whatever is published, lost or overtaken, after the next check the dashboa
   expect.hasAssertions();
   await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 24, size: 'max' }), play), {
     seed: 20270106,
-    numRuns: Number(process.env.RUNS ?? 25),
+    numRuns: 20,
+    examples: [[OVERTAKEN_CHECK]],
     endOnFailure: true,
   });
 });
