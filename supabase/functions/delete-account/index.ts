@@ -19,8 +19,10 @@ serve(async (request) => {
 
   await service.from('reports').delete().eq('user_id', caller.id).throwOnError();
   await removePhotos(caller.id);
-  // Last, so a call that fails halfway can be repeated. Foreign keys unlink responses, replies and devices.
+  // After her data, so a call that fails halfway can be repeated. Foreign keys unlink responses, replies and devices.
   const { error } = await service.auth.admin.deleteUser(caller.id);
   if (error && error.code !== 'user_not_found') throw error;
+  // An upload that was under way may have landed since. None can from here on.
+  await removePhotos(caller.id);
   return { done: true };
 });
