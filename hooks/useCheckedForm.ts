@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import isEqual from 'fast-deep-equal';
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useLayoutEffect, useRef } from 'react';
 import { useForm, useFormContext, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
 import { logError } from '@/lib/device/log';
@@ -38,7 +38,7 @@ const fieldWork = new WeakMap<object, Promise<boolean>>();
  * If the work throws, the field of that name gets the error, and a submit that was waiting stops.
  */
 export function useFieldWork(
-  name = 'root',
+  name: string,
   describe: (error: unknown) => string = failureText,
 ): (work: () => Promise<void>) => Promise<void> {
   const { control, setError, clearErrors } = useFormContext();
@@ -68,7 +68,8 @@ export function useCheckedForm<Fields extends FieldValues>(
   { defaultValues, values, draftKey, draftData }: Options<NoInfer<Fields>>,
 ): CheckedForm<Fields> {
   const screen = use(FormScreenContext);
-  const [, runOnce] = useBusy();
+  const [isSaving, runOnce] = useBusy();
+  useLayoutEffect(() => (isSaving ? screen.addLock() : undefined), [isSaving, screen]);
   const form = useForm<Fields>({
     defaultValues: (values as DefaultValues<Fields> | undefined) ?? defaultValues,
     resolver: standardSchemaResolver(schema as v.GenericSchema<Fields>),
@@ -96,14 +97,9 @@ export function useCheckedForm<Fields extends FieldValues>(
 
   const submit = (work: (fields: Fields) => unknown): Promise<void> =>
     runOnce(async () => {
-      const unlock = screen.addLock();
       draft.renew();
-      try {
-        if (await (fieldWork.get(form.control) ?? true))
-          await form.handleSubmit((fields) => attempt(() => work(fields)))();
-      } finally {
-        unlock();
-      }
+      if (await (fieldWork.get(form.control) ?? true))
+        await form.handleSubmit((fields) => attempt(() => work(fields)))();
       if (Object.keys(form.getErrors()).some((name) => name !== 'root')) screen.scrollToFirstError();
     });
 

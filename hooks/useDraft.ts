@@ -7,9 +7,9 @@ import { formTexts } from '@/constants/texts/forms';
 import { asStored } from '@/lib/rules/drafts/draft';
 import { saveDraft, selectDraft } from '@/store/drafts/actions';
 import { draftDiscarded } from '@/store/drafts/slice';
+import { useUnsavedWork } from './useFormScreen';
 import { useShowToast } from './useShowToast';
 import { useAppStore } from './useStore';
-import { useUnsavedWork } from './useUnsavedWork';
 
 /** The `draftData` of the draft that a form with this key opens with. */
 export function useRestoredData<Data>(draftKey: string, schema: v.GenericSchema<unknown, Data>): Data | undefined {

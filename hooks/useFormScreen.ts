@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useRef, type RefObject } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { ViewInstance } from 'react-native';
 
 /** What a screen does for the forms on it. Each `add…` returns the function that undoes it. */
@@ -32,4 +32,11 @@ export function useErrorPlace(hasError: boolean): RefObject<ViewInstance | null>
   const place = useRef<ViewInstance>(null);
   useEffect(() => (hasError ? addFieldWithError(place) : undefined), [addFieldWithError, hasError]);
   return place;
+}
+
+/** Makes the screen ask before it is left. */
+export function useUnsavedWork(isUnsaved: boolean, onLeft: () => void): void {
+  const { addUnsavedWork } = use(FormScreenContext);
+  const discard = useEffectEvent(onLeft);
+  useEffect(() => (isUnsaved ? addUnsavedWork(() => discard()) : undefined), [addUnsavedWork, isUnsaved]);
 }
