@@ -5,8 +5,14 @@ language sql immutable set search_path = '' as $$
     regexp_replace(lower(normalize(value, nfkd)), U&'[\0300-\036F\00AD\200B-\200F\2019'']', '', 'g'), '[[:alnum:]]{1,100}', 'g') word)
 $$;
 
-alter table public.reports add column words tsvector
-generated always as (array_to_tsvector(private.words_of(description || ' ' || coalesce(address, '')))) stored;
+-- Each word is indexed under its department, so a search reads no other department's entries.
+create function private.search_terms(department uuid, words text[]) returns text[]
+language sql immutable set search_path = '' as $$
+  select array(select left(department::text, 4) || word from unnest(words) word)
+$$;
+
+alter table public.reports add column words tsvector generated always as (
+  array_to_tsvector(private.search_terms(department_id, private.words_of(description || ' ' || coalesce(address, ''))))) stored;
 
 -- With no pending list, which every search would have to read.
 create index reports_by_words on public.reports using gin (words) with (fastupdate = off);
@@ -28,7 +34,8 @@ declare
   numbered uuid[];
   wanted tsquery;
   is_open boolean;
-  picked jsonb := '[]';
+  room int;
+  picked uuid[] := '{}';
 begin
   if year_and_serial is not null then
     select array_agg(id) into numbered from public.reports
@@ -37,24 +44,36 @@ begin
   end if;
   if numbered is null then
     -- House number 12 is not the start of 120.
-    wanted := (select string_agg(word || case when word ~ '^\d+$' then '' else ':*' end, ' & ') from unnest(typed) word);
+    wanted := (
+      select string_agg(term || case when word ~ '^\d+$' then '' else ':*' end, ' & ')
+      from unnest(typed, private.search_terms(department, typed)) given (word, term));
   end if;
 
   foreach is_open in array array[true, false] loop
-    continue when (is_open and not after_open) or jsonb_array_length(picked) = 20;
-    picked := picked || (
-      select coalesce(jsonb_agg(private.report_json(report)), '[]') from (
-        select report from public.reports report
+    room := 20 - cardinality(picked);
+    continue when room = 0 or (is_open and not after_open) or is_open = (only_status in ('resolved', 'rejected'));
+    -- A common word fills the page from the latest 300 reports, and for a rare one the index is quick. The planner cannot tell which it has.
+    picked := picked || array(
+      with listed as not materialized (
+        select id, created_at, words from public.reports
         where department_id = department
           and case when is_open then status not in ('resolved', 'rejected') else status in ('resolved', 'rejected') end
-          and (only_status is null or (status = only_status and is_open = (only_status not in ('resolved', 'rejected'))))
+          and (only_status is null or status = only_status)
           and (numbered is null or id = any (numbered))
-          and (wanted is null or words @@ wanted)
           and (is_open <> after_open or (created_at, id) < (after_at, after_id))
-        order by created_at desc, id desc limit 20 - jsonb_array_length(picked)
-      ) page);
+      ), latest as (
+        select id, created_at, wanted is null or words @@ wanted is_match from listed
+        order by created_at desc, id desc limit case when wanted is null then room else 300 end
+      )
+      select id from (
+        select id, created_at from latest where is_match
+        union
+        select id, created_at from listed
+        where words @@ wanted and (select count(*) = 300 and count(*) filter (where is_match) < room from latest)
+      ) matches order by created_at desc, id desc limit room);
   end loop;
-  return private.page(picked, 20);
+  return private.page((
+    select jsonb_agg(private.report_json(report) order by array_position(picked, id)) from public.reports report where id = any (picked)), 20);
 end $$;
 
 create function public.open_report_count() returns int
