@@ -4,6 +4,7 @@ import { useAppStore } from '@/hooks/useStore';
 import { announce } from '@/lib/device/announce';
 import type { AlertSummary } from '@/lib/rules/alerts/alert';
 import { areaLabels } from '@/lib/rules/alerts/area';
+import { fillsFirstScreen } from '@/lib/rules/alerts/ranking';
 import { selectNow } from '@/store/core/clock';
 import { watch } from '@/store/core/watch';
 import { selectAllClears, selectArrangedAlerts } from '@/store/dashboard/alertGroups';
@@ -13,15 +14,20 @@ import type { Thunk } from '@/store/types';
 
 const idsOf = (alerts: AlertSummary[]): string[] => alerts.map(({ id }) => id);
 
-const rememberShown: Thunk = (dispatch, getState) => {
+const rememberCurrent: Thunk = (dispatch, getState) => {
   const state = getState();
-  const { shownAlerts, allClearsSeenAt } = state.seen;
   const { urgent, live, planned } = selectArrangedAlerts(state);
   const current = idsOf([...urgent, ...[...live, ...planned].map(({ alert }) => alert)]);
-  const unseen = current.filter((id) => !shownAlerts.includes(id));
-  const over = idsOf(selectAllClears(state).map(({ alert }) => alert)).filter((id) => !(id in allClearsSeenAt));
-  if (unseen.length > 0) dispatch(alertsShown(unseen));
-  if (over.length > 0) dispatch(allClearsSeen({ ids: over, now: selectNow(state) }));
+  const ids = current.filter((id) => !state.seen.shownAlerts.includes(id));
+  if (ids.length > 0) dispatch(alertsShown(ids));
+};
+
+const rememberAllClears: Thunk = (dispatch, getState) => {
+  const state = getState();
+  const ids = idsOf(selectAllClears(state).map(({ alert }) => alert)).filter(
+    (id) => !(id in state.seen.allClearsSeenAt),
+  );
+  if (ids.length > 0) dispatch(allClearsSeen({ ids, now: selectNow(state) }));
 };
 
 const announceUrgent: Thunk = (dispatch, getState) => {
@@ -44,7 +50,8 @@ export function useSeenAlerts(isInView: boolean, isAtTop: boolean): void {
     if (!isInView) return;
     function look(): void {
       if (!store.getState().appState.isInForeground) return;
-      store.dispatch(rememberShown);
+      store.dispatch(rememberCurrent);
+      if (!isAtTop || !fillsFirstScreen(selectArrangedAlerts(store.getState()))) store.dispatch(rememberAllClears);
       if (isAtTop) store.dispatch(announceUrgent);
     }
     look();

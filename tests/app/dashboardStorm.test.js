@@ -147,6 +147,22 @@ test('the morning after: one card of all-clears, for a day from when she first s
   await seeNo(/resolved/i);
 });
 
+test('an all-clear below three critical alerts waits until she has scrolled', async () => {
+  await load('night');
+  await openApp();
+  await seeDashboard();
+  await sql(`update alerts set status = 'resolved' where title like 'Railway%'`);
+  await refresh();
+  await see('1 resolved');
+
+  await reopenOfflineIn(25);
+  await see('1 resolved');
+  await scrollTo(900);
+  await reopenOfflineIn(25);
+  await seeDashboard();
+  await seeNo('1 resolved');
+});
+
 test('back after a weekend she learns what ended, and of a critical alert that came and went; Dismiss all lasts', async () => {
   const water = await addAlert({ title: 'Boil water' });
   await openApp();

@@ -73,10 +73,14 @@ function briefTiming({ start, end, updated, note }: AlertLabels): string {
 export const cardTiming = (alert: AlertSummary, labels: AlertLabels): string =>
   labels.updated === null ? fullTiming(alert, labels) : briefTiming(labels);
 
-/** Several times get a line of their own, where they do not break in the middle. */
+// About one line of a row.
+const ROW_LINE = 38;
+
+/** Times that do not fit beside the area get a line of their own, so that they do not break in the middle. */
 export function rowCaption(labels: AlertLabels): string {
   const { area, start, end, updated } = labels;
-  return end || updated ? `${area.short}\n${briefTiming(labels)}` : dotted(area.short, start);
+  const line = dotted(area.short, start);
+  return end || updated || line.length > ROW_LINE ? `${area.short}\n${briefTiming(labels)}` : line;
 }
 
 /** A clipped note spends none of its lines on line breaks. */

@@ -67,3 +67,9 @@ export function arrangeAlerts(current: AlertSummary[], streets: string[], now: n
     planned: fold(planned, PLANNED_SHOWN),
   };
 }
+
+const ROWS_ON_A_SCREEN = 5;
+
+/** Whether what follows these alerts is out of sight until she scrolls. A critical card is as tall as two rows. */
+export const fillsFirstScreen = ({ urgent, live, planned }: Arrangement): boolean =>
+  2 * urgent.length + [...live, ...planned].filter(({ isFolded }) => !isFolded).length >= ROWS_ON_A_SCREEN;
