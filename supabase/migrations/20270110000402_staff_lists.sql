@@ -1,8 +1,8 @@
 create function private.milliseconds(moment timestamptz) returns bigint
-language sql immutable return (extract(epoch from moment) * 1000)::bigint;
+language sql stable return (date_part('epoch', moment) * 1000)::bigint;
 
 -- Every kind as a row of the editor's lists. Live items come in ascending `live_order`:
--- alerts by severity and then the latest, events and surveys the soonest first, the last 30 days' news the latest first.
+-- alerts by severity and then the latest, events and surveys the soonest first, and the ten latest news items.
 create view private.staff_rows as
 select 'alerts' as topic, id, title, status::text, updated_at,
   severity::text, area as place, starts_at, expected_end_at as ends_at,
@@ -15,7 +15,8 @@ select 'events', id, title, status::text, updated_at, null, venue, starts_at, en
 from public.events
 union all
 select 'news', id, title, status::text, updated_at, null, null, published_at, null,
-  status = 'published' and published_at >= now() - interval '720 hours', -private.milliseconds(published_at)
+  id = any (array(select id from public.news_items where status = 'published' order by published_at desc, id desc limit 10)),
+  -private.milliseconds(published_at)
 from public.news_items
 union all
 select 'surveys', id, title, case when status = 'open' and closes_at < now() then 'closed' else status::text end, updated_at,

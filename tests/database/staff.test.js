@@ -117,3 +117,12 @@ test('the two lists hold every item once, and the live one pages in order of sta
     others[0].id,
   ]);
 });
+
+test('only the ten latest news items count as live, so drafts stay on the first page', async () => {
+  const editor = await person('editor');
+  for (let age = 0; age <= 10; age += 1) await addNews({ title: `Day ${age}`, published_at: inDays(-age) });
+  await addNews({ title: 'Draft', status: 'draft' });
+  const titles = async (list) => (await editor.call(list, { topic: 'news' })).rows.map(({ title }) => title);
+  expect(await titles('staff_live_items')).toEqual(Array.from({ length: 10 }, (_, age) => `Day ${age}`));
+  expect(await titles('staff_items')).toEqual(['Draft', 'Day 10']);
+});
