@@ -85,7 +85,7 @@ test('a moved event and a news item stay marked until their text was shown', asy
   const marked = [/^Updated, Concert, .*The green/, /^New, Budget adopted/];
   await tap(marked[0]);
   await see('The green');
-  await seeNo('Add to calendar');
+  await seeNo('Moved outdoors.');
   await tap('Back');
   await tap(marked[1]);
   await see('Couldn’t load this');
@@ -93,7 +93,7 @@ test('a moved event and a news item stay marked until their text was shown', asy
 
   network.mend();
   await tap(marked[0]);
-  await see('Add to calendar');
+  await see('Moved outdoors.');
   await tap('Back');
   await tap(marked[1]);
   await seeLabel('Budget adopted');
