@@ -27,6 +27,14 @@ class EventEmitter {
   emit() {}
 }
 
+class MissingFile {
+  exists = false;
+  constructor(uri) {
+    this.uri = uri;
+  }
+  validatePath() {}
+}
+
 // A capitalised member of an Expo module is a native class.
 const expoModule = (members = {}) =>
   new Proxy(
@@ -90,6 +98,12 @@ module.exports = function installNativeModules({ platform, link, storage, elapse
     ExpoFontLoader: expoModule({ getLoadedFonts: () => [] }),
     ExpoAsset: expoModule({ downloadAsync: async (address) => `file:///${address}` }),
     ExpoTaskManager: expoModule({ EVENT_NAME: 'TaskManager.executeTask' }),
+    FileSystem: expoModule({
+      cacheDirectory: 'file:///cache/',
+      documentDirectory: 'file:///documents/',
+      FileSystemDirectory: MissingFile,
+      FileSystemFile: MissingFile,
+    }),
     ExpoLinking: expoModule({ getLinkingURL: () => url }),
     ExpoCrypto: expoModule({ randomUUID }),
     ExpoNotificationPermissionsModule: expoModule({
