@@ -15,7 +15,7 @@ inEveryLook(() => {
     await publish(3, 40);
     await page.route(/content_(details|item)/, (route) => route.abort());
     await openDashboard(page);
-    await page.getByText('No water').click();
+    await button(page, /^Critical, No water/).click();
     await shown(page, /^Couldn’t load/).waitFor();
     await inspect(page, 'alert-without-details');
 
