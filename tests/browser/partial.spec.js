@@ -1,4 +1,4 @@
-import { button, openDashboard, shown, test } from '../support/browser/fixtures';
+import { button, expect, openDashboard, shown, test } from '../support/browser/fixtures';
 import { inEveryLook, inspect } from '../support/browser/inspection';
 import { addAlert, addNews, addNote, inDays } from '../support/content';
 
@@ -24,9 +24,12 @@ inEveryLook(() => {
       route.request().postData()?.includes('after_id') ? route.abort() : route.continue(),
     );
     await page.getByRole('tab', { name: 'News' }).click();
-    await shown(page, 'Minutes of 20 days ago').scrollIntoViewIfNeeded();
-    await shown(page, 'Minutes of 42 days ago').scrollIntoViewIfNeeded();
-    await button(page, 'Retry').waitFor();
+    await shown(page, 'Minutes of 1 days ago').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 500);
+      await expect(button(page, 'Retry')).toBeAttached({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+    await button(page, 'Retry').scrollIntoViewIfNeeded();
     await inspect(page, 'list-with-gap');
   });
 });
