@@ -15,7 +15,11 @@ export const ListGap = ({ hasRowsBelow, onRetry }: Props): ReactElement => (
   <View
     className={`items-center gap-2 rounded-card border border-dashed border-line p-4 ${hasRowsBelow ? 'mb-2' : ''}`}
   >
-    {onRetry && <Text strong>{commonTexts.couldNotLoadMore}</Text>}
+    {onRetry && (
+      <Text strong className="text-center">
+        {commonTexts.couldNotLoadMore}
+      </Text>
+    )}
     {(hasRowsBelow || !onRetry) && (
       <Text size="caption" colour="muted" className="text-center">
         {hasRowsBelow ? commonTexts.listHasGap : commonTexts.listEndsEarly}

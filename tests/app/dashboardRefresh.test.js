@@ -2,7 +2,7 @@ import { openApp, pass, reopenApp, setAppState } from '../support/app';
 import { addAlert, addNote, setStatus } from '../support/content';
 import { faults, network } from '../support/network';
 import { emit, phone } from '../support/phone';
-import { openTab, see, seeDashboard, seeLabel, seeNo, seeTexts, tap, texts } from '../support/resident';
+import { openTab, see, seeDashboard, seeLabel, seeTexts, tap, texts } from '../support/resident';
 import { local } from '../support/town';
 
 async function requestsDuring(work) {
