@@ -38,7 +38,7 @@ export const reportTexts = {
   filedHelp: (department: string): string => `It has gone to: ${department}.`,
   queued: 'Queued',
   queuedTitle: 'Your report is queued',
-  queuedHelp: 'It is stored on this phone, and is sent automatically once there is a connection.',
+  queuedHelp: 'It is stored on this phone, and is sent automatically. That is quickest while the app is open.',
   notSent: 'Failed',
   gaveUp: 'It could not be sent after 10 attempts.',
   sendNow: 'Send now',

@@ -19,7 +19,7 @@ test('a dispatcher finds a report, sees its photo, copies its position and hands
   await signIn(page, await person('dispatcher', 'Roads'));
 
   await page.goto('/staff/inbox');
-  await field(page, /^Search by/).pressSequentially('dark lamp');
+  await page.getByRole('searchbox').pressSequentially('dark lamp');
   await expect(button(page, /^R-/)).toHaveText([/The lamp is dark/]);
   await button(page, /^R-/).click();
   await button(page, 'Photo 1').click();
