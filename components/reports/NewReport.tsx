@@ -22,16 +22,16 @@ function NewReportForm({ onQueued }: { onQueued: (queued: Queued) => void }): Re
   const dispatch = useAppDispatch();
   const user = useUser();
   const form = useCheckedForm(reportDraftSchema, { defaultValues: blankReport, draftKey: links.newReport });
-  const submit = (): Promise<void> => form.submit(send);
-  const signInFirst = useSignInOnTheWay(links.newReport, submit);
 
-  async function send(draft: ReportDraft): Promise<void> {
-    if (!user) return signInFirst();
-    const id = await dispatch(queueReport(user.id, draft));
+  async function send(ownerId: string, draft: ReportDraft): Promise<void> {
+    const id = await dispatch(queueReport(ownerId, draft));
     form.discardDraft();
-    onQueued({ id, ownerId: user.id });
+    onQueued({ id, ownerId });
     void dispatch(followOwnReports());
   }
+
+  const signInFirst = useSignInOnTheWay(links.newReport, () => user && form.submit((draft) => send(user.id, draft)));
+  const submit = (): Promise<void> => form.submit((draft) => (user ? send(user.id, draft) : signInFirst()));
 
   return (
     <FormProvider {...form}>

@@ -7,7 +7,6 @@ import { selectUserId } from '../account/slice';
 import { unsubscribeAll, watch } from '../core/watch';
 import { runCleanup } from '../outbox/changes';
 import { recoverPhotos } from '../outbox/photos';
-import { selectIsAllRestored } from '../slices';
 import type { AppStore, RootState, Unsubscribe } from '../types';
 
 // Time for a form, here or in another browser tab, to store the name of a photo that it has just kept.
@@ -43,10 +42,11 @@ function startSweeping(store: AppStore): Unsubscribe {
   }
 
   async function dropUnneeded(names: string[]): Promise<void> {
+    await store.allRestored();
     const needed = selectNeededPhotos(store.getState());
     // Only once the phone has stored that they are not needed, or a restart would find a report without its photos.
     const failed = await store.saveNow();
-    if (!selectIsAllRestored(store.getState()) || failed.has('outbox') || failed.has('drafts')) return;
+    if (failed.has('outbox') || failed.has('drafts')) return;
     await Promise.all(names.filter((name) => !needed.includes(name)).map(dropKeptPhoto));
   }
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { button, choice, expect, field, shown, signIn, test } from '../support/browser/fixtures';
-import { local, person, sql, storedPhoto } from '../support/town';
+import { column, local, person, sql, storedPhoto } from '../support/town';
 
 test.use({ geolocation: { latitude: 0, longitude: 14 }, permissions: ['geolocation'] });
 
@@ -87,18 +87,32 @@ test('the pin can be dragged and nudged, and is stored where it was left', async
   expect([lat * 111_320, (lng - 14) * 111_320]).toEqual([expect.closeTo(5), expect.closeTo(-40, -0.5)]);
 });
 
-test('a queued report and its photo outlive the page', async ({ page }) => {
+test('two tabs queue a report with a photo each; after one closes and another opens, each is filed once', async ({
+  page,
+  context,
+}) => {
   await attach(page, await sidewaysPhoto(800, 600));
   await button(page, 'Photo 1').waitFor();
-  await page.route(`${local.url}/**`, () => {});
+  await context.route(`${local.url}/**`, (route) => route.abort());
   await button(page, 'Submit').click();
   await shown(page, 'It is stored on this phone').waitFor();
 
-  const reopened = await page.context().newPage();
+  const second = await context.newPage();
+  await second.goto('/report');
+  await choice(second, 'Waste').click();
+  await field(second, 'Description').fill('A sofa by the bottle bank.');
+  await field(second, 'Address').fill('Quay Road');
+  await attach(second, await sidewaysPhoto(400, 300));
+  await button(second, 'Submit').click();
+  await shown(second, 'It is stored on this phone').waitFor();
   await page.close();
-  await reopened.goto('/reports');
 
-  await expect(button(reopened, /^R-\d{4}-000001/)).toBeVisible();
-  const [{ photo_keys }] = await sql('select photo_keys from reports');
-  expect((await sharp(await storedPhoto(photo_keys[0])).metadata()).height).toBe(800);
+  await context.unroute(`${local.url}/**`);
+  const third = await context.newPage();
+  await third.goto('/reports');
+  await expect(button(third, /^R-\d{4}/)).toHaveCount(2);
+  await shown(second, 'It has gone to: Waste and greenery.').waitFor();
+  const keys = await column('select unnest(photo_keys) from reports order by category');
+  const heights = await Promise.all(keys.map(async (key) => (await sharp(await storedPhoto(key)).metadata()).height));
+  expect(heights).toEqual([800, 400]);
 });

@@ -3,7 +3,7 @@ import type { Report } from './report';
 import { isOpen } from './transitions';
 
 /** `id` stands for the text wherever it could be logged. */
-export type InboxSearch = { id: string; text: string };
+type InboxSearch = { id: string; text: string };
 export type InboxFilter = { status?: Report['status']; search?: InboxSearch };
 
 /** Only the server can tell what a search matches, so each row remembers which one found it. */
