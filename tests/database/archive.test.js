@@ -37,12 +37,13 @@ const CALLS = {
     'open_surveys()',
     'closed_surveys()',
   ],
-  resident: ['my_reports()', 'private.has_room_for_photo()'],
-  dispatcher: ['inbox(true)', 'inbox(false)', 'my_reports()'],
+  resident: ['my_reports()'],
+  dispatcher: ['inbox()', `inbox('resolved')`, 'open_report_count()', 'my_reports()'],
   editor: [
     ...topics.flatMap((topic) => [`staff_items('${topic}')`, `staff_live_items('${topic}')`]),
     'pictures_to_remove()',
   ],
+  trigger: [`private.check_report_photo(auth.uid() || '/' || gen_random_uuid() || '/photo.jpg', auth.uid())`],
 };
 
 // Postgres may choose another plan at each size.
@@ -63,6 +64,8 @@ test.each([1000, 5000, 30_000])('no call reads through an archive of %d items a 
     for (const [role, calls] of Object.entries(CALLS)) {
       if (people[role])
         await database.query(`set local role authenticated; set local request.jwt.claim.sub = '${people[role].id}'`);
+      if (role === 'trigger')
+        await database.query(`reset role; set local request.jwt.claim.sub = '${people.resident.id}'`);
       for (const call of calls) {
         const before = await rowsSoFar();
         await database.query(`select ${call}`);
