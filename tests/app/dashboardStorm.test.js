@@ -218,6 +218,8 @@ test('a first install marks nothing; after that all four kinds are marked until 
   ]) {
     await tap(row);
     await see(content);
+    // The saved text shows first, and the mark waits for the new one.
+    await pass(100);
     await tap('Back');
   }
   await reopenApp();
