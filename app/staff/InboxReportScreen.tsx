@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AnswerForm } from '@/components/reports/AnswerForm';
+import { UpdateForm } from '@/components/reports/UpdateForm';
 import { ReportDetail } from '@/components/reports/ReportDetail';
 import { LoadState } from '@/components/ui/LoadState';
 import { links } from '@/constants/links';
@@ -24,7 +24,7 @@ export const InboxReportScreen = forStaff<'inboxReport'>(['dispatcher'], functio
         <>
           <LoadState of={state} />
           {report && <ReportDetail report={report} />}
-          {report && <AnswerForm userId={user.id} report={report} onHandedOn={close} />}
+          {report && <UpdateForm userId={user.id} report={report} onHandedOn={close} />}
         </>
       )}
     </FormScreen>

@@ -25,7 +25,7 @@ function Dialog({
             <Text>{message}</Text>
           </ScrollView>
           <View className="gap-3 px-5 pb-5 pt-2">
-            {/* A save may be waiting for this answer. */}
+            {/* A save may be waiting for this choice. */}
             <LockContext value={false}>
               <Button look={isSafe ? 'solid' : 'danger'} label={action} onPress={() => onClose(true)} />
               <Button look="outline" label={commonTexts.cancel} onPress={() => onClose(false)} />

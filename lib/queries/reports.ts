@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Page, Timed } from '@/lib/rules/listing';
-import type { Answer } from '@/lib/rules/reports/answer';
+import type { NewUpdate } from '@/lib/rules/reports/update';
 import type { InboxFilter } from '@/lib/rules/reports/listings';
 import { reportSchema, type Report, type ReportFields } from '@/lib/rules/reports/report';
 import { isOpen } from '@/lib/rules/reports/transitions';
@@ -51,8 +51,8 @@ export const updateReport = (userId: string, seen: Report, fields: ReportFields,
 export const removeReport = (userId: string, id: string): Reports =>
   fetchReports(userId, 'delete_report', { item_id: id });
 
-/** Safe to repeat with the same answer id. It returns no report once that is handed on. */
-export const sendAnswer = (userId: string, seen: Report, { id, status, reply, category }: Answer): Reports =>
+/** Safe to repeat with the same update id. It returns no report once that is handed on. */
+export const sendUpdate = (userId: string, seen: Report, { id, status, reply, category }: NewUpdate): Reports =>
   fetchReports(userId, 'answer_report', {
     item_id: seen.id,
     update_id: id,

@@ -1,6 +1,6 @@
 import { sendDueNotifications } from '@/lib/queries/push';
-import { fetchInbox, fetchInboxReport, fetchOpenCount, sendAnswer } from '@/lib/queries/reports';
-import type { Answer } from '@/lib/rules/reports/answer';
+import { fetchInbox, fetchInboxReport, fetchOpenCount, sendUpdate } from '@/lib/queries/reports';
+import type { NewUpdate } from '@/lib/rules/reports/update';
 import { inboxListing, type InboxFilter, type InboxReport } from '@/lib/rules/reports/listings';
 import type { Report } from '@/lib/rules/reports/report';
 import { writeItem, type ItemSource } from '../core/collections/items';
@@ -37,10 +37,10 @@ export const openCountRead = (ownerId: string): Read<{ count: number }> => ({
 });
 
 /** Resolves to whether the report has left this inbox. */
-export const answerReport =
-  (userId: string, report: Report, answer: Answer): Thunk<Promise<boolean>> =>
+export const postUpdate =
+  (userId: string, report: Report, update: NewUpdate): Thunk<Promise<boolean>> =>
   async (dispatch) => {
-    const saved = await dispatch(writeItem(inboxSource(userId), report.id, () => sendAnswer(userId, report, answer)));
+    const saved = await dispatch(writeItem(inboxSource(userId), report.id, () => sendUpdate(userId, report, update)));
     void sendDueNotifications();
     return saved === undefined;
   };

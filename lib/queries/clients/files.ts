@@ -4,7 +4,7 @@ import { uploadFetch } from './uploadFetch';
 
 const ALREADY_THERE = '409';
 
-// Storage answers 400, with the real code in the body.
+// Storage replies 400, with the real code in the body.
 export function storageFailure(cause: { statusCode?: string }): Failure {
   if (cause.statusCode === undefined) return new Failure('unreachable', { cause });
   const isRefused = ['413', '415'].includes(cause.statusCode);

@@ -19,7 +19,7 @@ const sessionSafeFetch: typeof fetch = (input, init) =>
     if (!String(input).includes('grant_type=refresh_token')) return response;
     const { status, headers } = response;
     // The SDK ends the session at any 4xx. A hotspot's error page, or a rate limit, must not sign anyone out.
-    if (status === 429 || !headers.get('content-type')?.includes('json')) throw new Error('No answer from Auth.');
+    if (status === 429 || !headers.get('content-type')?.includes('json')) throw new Error('No reply from Auth.');
     return new Response(await response.text(), { status, headers });
   }, AUTH_TIME_LIMIT);
 

@@ -7,7 +7,7 @@ import { reportCategories, reportStatuses, type Report } from './report';
 import { isFinal } from './transitions';
 
 /** What a dispatcher sends. Null leaves a field as it is, and a retry has the same `id`. */
-export type Answer = {
+export type NewUpdate = {
   id: string;
   status: Report['status'] | null;
   category: Report['category'] | null;
@@ -22,9 +22,9 @@ const fieldsSchema = v.object({
   reply: typedText(0, limits.note),
 });
 
-export type AnswerDraft = v.InferOutput<typeof fieldsSchema>;
+export type UpdateDraft = v.InferOutput<typeof fieldsSchema>;
 
-export const answerSchema = v.pipe(
+export const updateDraftSchema = v.pipe(
   fieldsSchema,
   v.forward(
     v.check(({ status, category, reply }) => !!reply || status !== KEEP || category !== KEEP, inboxTexts.nothing),
@@ -43,9 +43,9 @@ export const answerSchema = v.pipe(
   ),
 );
 
-export const blankAnswer: AnswerDraft = { status: KEEP, category: KEEP, reply: '' };
+export const blankUpdate: UpdateDraft = { status: KEEP, category: KEEP, reply: '' };
 
-export const answerOf = (id: string, { status, category, reply }: AnswerDraft): Answer => ({
+export const newUpdateOf = (id: string, { status, category, reply }: UpdateDraft): NewUpdate => ({
   id,
   status: status === KEEP ? null : status,
   category: category === KEEP ? null : category,

@@ -10,10 +10,10 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch } from '@/hooks/useStore';
 import { newId } from '@/lib/device/ids';
 import { asFailure } from '@/lib/rules/failure';
-import { answerOf, answerSchema, blankAnswer, KEEP, type AnswerDraft } from '@/lib/rules/reports/answer';
+import { newUpdateOf, updateDraftSchema, blankUpdate, KEEP, type UpdateDraft } from '@/lib/rules/reports/update';
 import { reportCategories, type Report } from '@/lib/rules/reports/report';
 import { isOpen, reportMoves } from '@/lib/rules/reports/transitions';
-import { answerReport } from '@/store/reports/inbox';
+import { postUpdate } from '@/store/reports/inbox';
 import { ChipsField } from '../form/ChoiceFields';
 import { FormEnd } from '../form/FormEnd';
 import { TextField } from '../form/TextField';
@@ -32,14 +32,14 @@ const optionsOf = <Value extends string>(
 type Props = { userId: string; report: Report; onHandedOn: () => void };
 
 /** Offers only legal moves. Its draft holds what the dispatcher chose and typed, and nothing of the resident's. */
-export function AnswerForm({ userId, report, onHandedOn }: Props): ReactElement {
+export function UpdateForm({ userId, report, onHandedOn }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const draftKey = links.inboxReport(report.id);
   const restoredId = useRestoredData(draftKey, v.string());
-  // Stays the same until the server has answered, so a retry, also after a restart, posts nothing twice.
-  const [answerId, setAnswerId] = useState(() => restoredId ?? newId());
-  const form = useCheckedForm(answerSchema, { defaultValues: blankAnswer, draftKey, draftData: answerId });
+  // Stays the same until the server has replied, so a retry, also after a restart, posts nothing twice.
+  const [updateId, setUpdateId] = useState(() => restoredId ?? newId());
+  const form = useCheckedForm(updateDraftSchema, { defaultValues: blankUpdate, draftKey, draftData: updateId });
   const statuses = optionsOf(report.status, reportMoves[report.status], reportTexts.statuses);
   const categories = optionsOf(report.category, isOpen(report) ? reportCategories : [], reportTexts.categories);
 
@@ -52,14 +52,14 @@ export function AnswerForm({ userId, report, onHandedOn }: Props): ReactElement 
     if (isCategoryStale) setValue('category', KEEP);
   }, [isStatusStale, isCategoryStale, setValue]);
 
-  async function post(draft: AnswerDraft): Promise<void> {
-    const hasLeft = await dispatch(answerReport(userId, report, answerOf(answerId, draft))).catch((error) => {
-      if (asFailure(error).kind === 'refused') setAnswerId(newId());
+  async function post(draft: UpdateDraft): Promise<void> {
+    const hasLeft = await dispatch(postUpdate(userId, report, newUpdateOf(updateId, draft))).catch((error) => {
+      if (asFailure(error).kind === 'refused') setUpdateId(newId());
       throw error;
     });
     form.discardDraft();
     form.reset();
-    setAnswerId(newId());
+    setUpdateId(newId());
     showToast(hasLeft ? inboxTexts.handedOn : inboxTexts.saved, 'good');
     if (hasLeft) onHandedOn();
   }
