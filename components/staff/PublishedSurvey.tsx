@@ -22,8 +22,8 @@ import { ScheduledSurvey } from './ScheduledSurvey';
 
 const renderComment = ({ texts }: Comment): ReactElement => (
   <>
-    {texts.map(({ question, answer }, index) => (
-      <Fact key={index} icon="message-square" name={question} text={answer} />
+    {texts.map(({ number, question, answer }) => (
+      <Fact key={number} icon="message-square" name={`${number}. ${question}`} text={answer} />
     ))}
   </>
 );
@@ -60,7 +60,7 @@ function SurveyAnswers({ userId, saved, onClose }: Props & { onClose: () => Prom
               doneText={staffTexts.saved}
             />
           )}
-          <ExportButton userId={userId} surveyId={survey.id} />
+          <ExportButton userId={userId} survey={survey} />
           <SurveyResults source={staffResultsSource(userId)} surveyId={survey.id} asOf={comments.checkedAt} />
           <Section title={staffTexts.comments} />
         </View>

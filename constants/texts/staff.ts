@@ -95,7 +95,7 @@ export const alertUpdateTexts = {
 export const exportTexts = {
   action: 'Export as CSV',
   fileName: 'survey-results.csv',
-  columns: ['Question', 'Answer', 'Count', 'Percent', 'Answered by'],
+  columns: ['No.', 'Question', 'Answer', 'Count', 'Percent', 'Answered by'],
   responses: 'Responses',
   failed: (why: string): string => `The results were not exported. ${why}`,
 };

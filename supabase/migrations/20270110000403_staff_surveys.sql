@@ -45,9 +45,12 @@ declare
 begin
   perform private.require_editor();
   return private.page((
+    with asked as materialized (
+      select id::text, text, row_number() over (order by "order", id) number from public.questions where survey_id = survey
+    )
     select jsonb_agg(jsonb_build_object('id', picked.id, 'survey_id', survey, 'texts', (
-      select jsonb_agg(jsonb_build_object('question', text, 'answer', answers -> id::text) order by "order")
-      from public.questions where survey_id = survey and type = 'text' and answers ? id::text)))
+      select jsonb_agg(jsonb_build_object('number', number, 'question', text, 'answer', answers -> asked.id) order by number)
+      from asked where asked.id = any (text_questions) and answers ? asked.id)))
     from (
       select id, answers from public.responses
       where survey_id = survey and id > after_id and answers ?| text_questions order by id limit private.page_limit(page_size)

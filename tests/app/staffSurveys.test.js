@@ -60,14 +60,14 @@ test('an editor reads a survey’s totals and free text, exports all of them, an
   await eventually(() => expect(phone.sharedFiles).toHaveLength(1));
   const lines = phone.sharedFiles[0].content.split('\r\n');
   expect(lines.slice(0, 4)).toEqual([
-    '\uFEFFQuestion,Answer,Count,Percent,Answered by',
-    'Responses,,300,,',
-    'What first?,Trees,1,0,300',
-    'What first?,Playground,299,100,300',
+    '\uFEFFNo.,Question,Answer,Count,Percent,Answered by',
+    ',Responses,,300,,',
+    '1,What first?,Trees,1,0,300',
+    '1,What first?,Playground,299,100,300',
   ]);
-  expect(lines.filter((line) => line.startsWith('Anything else?')).sort()).toEqual([
-    `Anything else?,"'=Více laviček",,,`,
-    ...Array(299).fill('Anything else?,Swings,,,'),
+  expect(lines.filter((line) => line.startsWith('4,')).sort()).toEqual([
+    `4,Anything else?,"'=Více laviček",,,`,
+    ...Array(299).fill('4,Anything else?,Swings,,,'),
   ]);
   await eventually(() => expect([...phone.files.keys()]).toEqual([]));
 

@@ -71,5 +71,7 @@ test('in a browser, whole days are typed as dates, and results download as a fil
   await open(page, 'surveys', `surveys where status = 'closed'`);
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as CSV').click()]);
   expect(download.suggestedFilename()).toBe('survey-results.csv');
-  expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFFQuestion,Answer.*,By bicycle,\d+,\d+,\d+/s);
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /^\uFEFFNo\.,Question,Answer.*,By bicycle,\d+,\d+,\d+/s,
+  );
 });

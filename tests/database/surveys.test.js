@@ -86,7 +86,7 @@ test('free text reaches editors without a name or a time, and the public not at 
     {
       id: expect.not.stringContaining(resident.id),
       survey_id: survey.id,
-      texts: [{ question: 'Anything else?', answer: 'My own words' }],
+      texts: [{ number: 4, question: 'Anything else?', answer: 'My own words' }],
     },
   ]);
   expect(JSON.stringify(await call(anonymous, 'survey_results', { survey: survey.id }))).not.toContain('My own words');

@@ -19,7 +19,8 @@ export const resultsSchema = v.object({
 export const commentSchema = v.object({
   id: v.string(),
   surveyId: v.string(),
-  texts: v.array(v.object({ question: v.string(), answer: v.string() })),
+  /** `number` is the question's, from 1. Several may have the same text, such as "Why?". */
+  texts: v.array(v.object({ number: v.number(), question: v.string(), answer: v.string() })),
 });
 
 export type Results = v.InferOutput<typeof resultsSchema>;
