@@ -41,6 +41,7 @@ export const reportTexts = {
   queuedHelp: 'It is stored on this phone, and is sent automatically. That is quickest while the app is open.',
   notSent: 'Failed',
   gaveUp: 'It could not be sent after 10 attempts.',
+  backInForm: { title: 'Your report was not sent', text: 'Its account was deleted. Tap to submit it again.' },
   sendNow: 'Send now',
   discard: 'Discard',
   discarding: {

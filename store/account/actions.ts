@@ -1,8 +1,10 @@
 import { MINUTE } from '@/constants/durations';
+import { links } from '@/constants/links';
 import { clearBanners } from '@/lib/device/notifications';
 import { fetchUser, requestAccountDeletion, verifyCode } from '@/lib/queries/account';
 import { endSession } from '@/lib/queries/clients/session';
 import type { User } from '@/lib/rules/account/user';
+import { linkRequested } from '../core/pendingLink';
 import { isRestored } from '../core/persistence';
 import type { Read } from '../core/reads/load';
 import type { Thunk } from '../types';
@@ -26,18 +28,24 @@ export const signIn =
   async (dispatch, getState, { saveNow }) => {
     const id = await verifyCode(email, code);
     const ended = getState().account.endedSession;
+    dispatch(privateDataWiped());
     // Her address now has another id, so the session had ended because the account was deleted.
     if (ended?.reason === 'expired' && ended.email === email && ended.userId !== id) {
       dispatch(sessionEnded({ reason: 'deleted', userId: ended.userId, keptSince: 0 }));
       dispatch(accountDeleted(ended.userId));
     }
     // Stored before the new user is, so the phone never holds one person's lists beside another's name.
-    dispatch(privateDataWiped());
     await saveNow();
     dispatch(userChanged({ id, email, role: 'resident', departmentId: null }));
     dispatch(signInStepChanged({ email: '', isCodeSent: false }));
     await saveNow();
   };
+
+/** For a launch that leads nowhere else. Returns her to the sign-in if a form was waiting for her code. */
+export const resumeSignIn = (): Thunk => (dispatch, getState) => {
+  const { signInStep, pendingLink } = getState();
+  if (signInStep.waitingForm && signInStep.isCodeSent && pendingLink === null) dispatch(linkRequested(links.signIn));
+};
 
 const forgetUser =
   (ended?: EndedSession): Thunk<Promise<void>> =>

@@ -1,4 +1,5 @@
 import { links } from '@/constants/links';
+import { reportTexts } from '@/constants/texts/reports';
 import { draftOf } from '@/lib/rules/reports/draft';
 import { timeUntilDue } from '@/lib/rules/reports/outbox';
 import { selectUserId, type EndedSession } from '../account/slice';
@@ -8,6 +9,7 @@ import { saveDraft } from '../drafts/actions';
 import { draftDiscarded } from '../drafts/slice';
 import { selectWaiting, sendDueReports } from '../outbox/send';
 import { selectOutboxOf } from '../outbox/slice';
+import { toastShown } from '../toasts/slice';
 import type { AppStore, RootState, Unsubscribe } from '../types';
 
 /** Sends each queued report when it is due, and at once on any sign that the server can be reached again. */
@@ -72,8 +74,10 @@ export function startOutboxListener(store: AppStore): Unsubscribe {
   // Nothing can be filed under an account that was deleted elsewhere, so her text goes back into the form.
   function returnToForm(ended: EndedSession | null): void {
     if (ended?.reason !== 'deleted') return;
-    for (const { payload, photos, createdAt } of selectOutboxOf(getState(), ended.userId))
-      if (createdAt >= ended.keptSince) dispatch(saveDraft({ key: links.newReport, values: draftOf(payload, photos) }));
+    const kept = selectOutboxOf(getState(), ended.userId).filter(({ createdAt }) => createdAt >= ended.keptSince);
+    for (const { payload, photos } of kept)
+      dispatch(saveDraft({ key: links.newReport, values: draftOf(payload, photos) }));
+    if (kept.length > 0) dispatch(toastShown({ ...reportTexts.backInForm, tone: 'warning', link: links.newReport }));
   }
 
   // If the app was ended just as a report was queued, its draft must not be sent as a second one.

@@ -10,6 +10,7 @@ import {
   see,
   seeLabel,
   signInAs,
+  submitReport,
   tap,
   typed,
 } from '../support/resident';
@@ -123,5 +124,31 @@ test('if the account was deleted elsewhere she is told, and keeps her text and p
   await pass(3000);
   await tap('Submit');
   await signInAs(resident);
+  await seeFiled('the lamp');
+});
+
+test('if a deletion elsewhere first looked like an ended session, signing in returns her report to the form', async () => {
+  const resident = await person();
+  await openAppAs(resident);
+  await pass(500);
+  network.setAirplaneMode(true);
+  await resident.client.functions.invoke('delete-account');
+  await submitReport({ photos: ['the lamp'] });
+  await see('Your report is queued');
+  await reopenApp({
+    link: '/reports',
+    meanwhile() {
+      jest.setSystemTime(Date.now() + 2 * 3_600_000);
+      network.setAirplaneMode(false);
+    },
+  });
+  await see('Sign in again to send your report');
+
+  jest.setSystemTime(Date.now() - 2 * 3_600_000);
+  await tap('Sign in');
+  await signInAs(resident);
+  await pass(4000);
+  await tap(/^Your report was not sent/);
+  await tap('Submit');
   await seeFiled('the lamp');
 });
