@@ -2,12 +2,14 @@ create function private.milliseconds(moment timestamptz) returns bigint
 language sql stable return (date_part('epoch', moment) * 1000)::bigint;
 
 -- Every kind as a row of the editor's lists. Live items come in ascending `live_order`:
--- alerts by severity and then the latest, events and surveys the soonest first, and the ten latest news items.
+-- alerts that have begun by severity and then the latest; planned alerts, events and surveys the soonest first;
+-- and the ten latest news items.
 create view private.staff_rows as
 select 'alerts' as topic, id, title, status::text, updated_at,
   severity::text, area as place, starts_at, expected_end_at as ends_at,
   status in ('active', 'in_progress') as is_live,
-  -(array_position(enum_range(severity), severity) * 1000000000000000 + private.milliseconds(starts_at)) as live_order
+  case when starts_at > now() then private.milliseconds(starts_at)
+    else -(array_position(enum_range(severity), severity) * 1000000000000000 + private.milliseconds(starts_at)) end as live_order
 from public.alerts
 union all
 select 'events', id, title, status::text, updated_at, null, venue, starts_at, ends_at,
