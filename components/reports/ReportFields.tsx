@@ -11,6 +11,6 @@ export const ReportFields = (photos: ComponentProps<typeof PhotosField>): ReactE
     <TextField name="description" label={reportTexts.description} multiline />
     <PhotosField {...photos} />
     <PositionField />
-    <TextField name="address" label={reportTexts.address} autoCapitalize="words" />
+    <TextField name="address" label={reportTexts.address} autoCapitalize="words" wraps />
   </>
 );

@@ -17,7 +17,7 @@ import { QuestionsField } from './QuestionsField';
 import { WithPreview } from './WithPreview';
 
 const { fields } = staffTexts;
-const title = <TextField name="title" label={fields.title} />;
+const title = <TextField name="title" label={fields.title} wraps />;
 const description = <TextField name="description" label={fields.description} multiline />;
 
 const StartField = (props: { name: string; label: string }): ReactElement => <TimeField {...props} help={zoneHelp()} />;
@@ -38,7 +38,7 @@ export const contentFields: Record<Subject, ReactElement> = {
     <>
       {title}
       <ChipsField name="category" label={eventTexts.categoryLabel} options={eventTexts.categories} />
-      <TextField name="venue" label={eventTexts.facts.venue} />
+      <TextField name="venue" label={eventTexts.facts.venue} wraps />
       <EventTimesField />
       {description}
       <PictureField name="imageKey" />

@@ -26,7 +26,7 @@ function QuestionEditor({
   const type: Question['type'] = useWatch({ name: `${path}.type` });
   return (
     <Card className="gap-3 p-3.5">
-      <TextField name={`${path}.text`} label={questionTexts.numbered(index)} />
+      <TextField name={`${path}.text`} label={questionTexts.numbered(index)} wraps />
       <ChipsField name={`${path}.type`} label={questionTexts.typeOf(index)} options={questionTexts.types} />
       {hasOptions(type) && (
         <TextField

@@ -18,6 +18,7 @@ import { Caption } from '../ui/Caption';
 import { Headline } from '../ui/Headline';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
+import { Section } from '../ui/Section';
 import { QuestionField } from './QuestionField';
 import { SurveyPreview } from './SurveyPreview';
 import { SurveyResults } from './SurveyResults';
@@ -56,7 +57,7 @@ export function SurveyDetail({ survey, onDone }: { survey: Survey; onDone: () =>
         <InView spoken={counted ? surveyTexts.alreadyResponded : isFillingIn && surveyTexts.closed}>
           {isClosed && <Callout icon="lock" tone={isFillingIn ? 'warning' : 'muted'} text={surveyTexts.closed} />}
           {counted && <Callout icon="check-circle" tone="good" text={surveyTexts.alreadyResponded} />}
-          <Caption text={counted ? surveyTexts.earlierAnswers : isFillingIn && surveyTexts.notSent} />
+          <Caption text={counted ? !isClosed && surveyTexts.earlierAnswers : isFillingIn && surveyTexts.notSent} />
         </InView>
       )}
       <Headline
@@ -82,6 +83,7 @@ export function SurveyDetail({ survey, onDone }: { survey: Survey; onDone: () =>
         </FormProvider>
       )}
       {isClosed && <Outcome survey={survey} />}
+      {counted && isClosed && <Section title={surveyTexts.yourAnswers} />}
       {counted && <SurveyPreview questions={survey.questions} answers={counted} />}
     </>
   );

@@ -8,6 +8,7 @@ export const formTexts = {
   tooShort: (shortest: number): string => `Use at least ${shortest} characters.`,
   tooLong: (longest: number, actual: number): string =>
     `Use at most ${grouped(longest)} characters. This has ${grouped(actual)}.`,
+  invisible: 'This holds only invisible characters. Type the text again.',
   unstorable: 'This holds a broken or invisible character that cannot be stored. Type the pasted part again.',
   checkFields: 'Check the marked fields above.',
   save: 'Save',
@@ -36,7 +37,7 @@ export const formTexts = {
     not_allowed: 'Your account is not allowed to do this.',
     gone: 'This is no longer available.',
     conflict:
-      'This was changed after you opened it, so nothing was saved or deleted. The form now has that change as well as yours: check it, then try again.',
+      'This was changed after you opened it, so nothing was saved or deleted. This page now shows that change, and keeps yours: check it, then try again.',
     choice_needed: 'Choose which version to keep, then try again.',
     already_saved: 'Your earlier try did arrive. What you changed since is still here: check it, then save again.',
     empty_body: 'Write the text before publishing.',

@@ -13,6 +13,7 @@ export const surveyTexts = {
   alreadyResponded: 'You have already responded.',
   closed: 'This survey has closed.',
   earlierAnswers: 'Below are the answers that you sent. Only those count.',
+  yourAnswers: 'Your answers',
   notSent: 'What you entered is still below, but can no longer be sent.',
   required: 'Required',
   hints: { single: 'Choose one', multi: 'Choose any', scale: '1 is lowest, 5 is highest', text: 'In your own words' },

@@ -18,12 +18,16 @@ export function trimmed(text: string): string {
   return text.slice(spaced.length - spaced.trimStart().length, spaced.trimEnd().length);
 }
 
+const isOnlyInvisible = (text: string): boolean => !VISIBLE.test(text) && /[^\s\u200B]/.test(text);
+
 /** As Postgres counts: an emoji is one, though JavaScript says two. */
 export const characterCount = (text: string): number => Array.from(text).length;
 
 export const typedText = (shortest: number, longest: number): v.GenericSchema<string, string> =>
   v.pipe(
     v.string(),
+    // Where text is optional, it is simply empty.
+    v.check((text) => shortest === 0 || !isOnlyInvisible(text), formTexts.invisible),
     v.transform(trimmed),
     v.rawCheck(({ dataset, addIssue }) => {
       const text = String(dataset.value);

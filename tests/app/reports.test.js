@@ -62,7 +62,7 @@ test('a rough position, or none within 15 s, needs an address and says why', asy
   await see(/^Your position is known only to within 3,000 m/);
   await tap('Submit');
   await see(/^Enter an address/);
-  await see('Use at least 10 characters.');
+  await see(/^This holds only invisible characters/);
 
   phone.findsPosition = false;
   await tap('Use my position');

@@ -62,7 +62,9 @@ test('news needs a title and a text that can be seen, has a preview, and is dele
   await openAsEditor('/staff/news/new');
   await type('Title', '\u2060\u200E\u3164');
   await tap('Publish');
-  await see('Fill this in.');
+  await see(/^This holds only invisible characters/);
+  await type('Title', 'Low\r\nwater');
+  expect(await typed('Title')).toBe('Low water');
   await type('Title', 'Water');
   await publish();
   await see('Write the text before publishing.');
@@ -130,12 +132,13 @@ test('lists put live items first, tell rows apart, come in pages, and open offli
     ...longAgo,
   });
   await addAlert({ title: 'Low pressure' });
+  await addAlert({ title: 'New main', severity: 'critical', starts_at: inDays(6) });
   for (const day of [14, 7]) await addEvent({ title: 'Market', starts_at: new Date(2031, 0, day, 8) });
   await openAsEditor('/staff/alerts');
-  await seeListed(['Gas leak', 'Low pressure', ...titles.slice(0, 20)]);
+  await seeListed(['Gas leak', 'Low pressure', 'New main', ...titles.slice(0, 20)]);
   await seeLabel(/^Gas leak, Active, Critical, Overdue, Since .*, Quay, Mill$/);
   await scrollToEnd();
-  await seeListed(['Gas leak', 'Low pressure', ...titles]);
+  await seeListed(['Gas leak', 'Low pressure', 'New main', ...titles]);
 
   await tap('Back');
   await tap('Manage events');

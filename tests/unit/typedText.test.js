@@ -15,7 +15,7 @@ test('typed text is trimmed and otherwise kept', () => {
 
 test.each([
   ['\u200B \u00A0', 'Fill this in.'],
-  ['\u2060\u200D\u3164\u2800\uFE0F\u{E0041}', 'Fill this in.'],
+  ['\u2060\u200D\u3164\u2800\uFE0F\u{E0041}', 'only invisible characters'],
   ['x'.repeat(1201), 'Use at most 120 characters. This has 1,201.'],
   ['a\0b', 'cannot be stored'],
   ['half an emoji \uD83D', 'cannot be stored'],
