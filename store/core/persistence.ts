@@ -1,5 +1,5 @@
 import { createAction, type Reducer, type Store } from '@reduxjs/toolkit';
-import { persistReducer, type PersistConfig } from 'redux-persist';
+import { persistReducer, REHYDRATE, type PersistConfig } from 'redux-persist';
 import { SECOND } from '@/constants/durations';
 import { logError } from '@/lib/device/log';
 import { isStorageShared, onStorageTouched } from '@/lib/device/otherTabs';
@@ -107,7 +107,10 @@ export function persisted<State>(
     changedInOtherTab.match(action) && action.payload.name === name
       ? mergeCopies(action.payload.base, state as State, action.payload.theirs as State)
       : reducer(state, action);
-  return persistReducer(config, following) as unknown as Reducer<State>;
+  const persistedReducer = persistReducer(config, following) as unknown as Reducer<State>;
+  // At launch there is one such action for each slice, and redux-persist would copy every slice for each of them.
+  return (state, action) =>
+    state && action.type === REHYDRATE && action.key !== key ? state : persistedReducer(state, action);
 }
 
 export const isRestored = (slice: unknown): boolean =>
