@@ -10,7 +10,7 @@ const layers = ['app', 'components', 'hooks', 'store', 'lib/queries', 'lib/devic
 const storeLayers = [
   ...['startListeners.ts', 'backgroundCheck.ts', 'createStore.ts', 'slices.ts', 'listeners'],
   ...['staff', 'dashboard', 'push', 'seen', 'streets', 'outbox', 'reports', 'responses'],
-  ...['surveys', 'pages', 'calendar', 'news', 'events', 'alerts', 'drafts', 'toasts', 'account'],
+  ...['surveys', 'pages', 'pictures', 'calendar', 'news', 'events', 'alerts', 'drafts', 'toasts', 'account'],
   'core',
 ].map((name) => `store/${name}`);
 

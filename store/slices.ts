@@ -7,6 +7,7 @@ import { eventSlices } from './events/slice';
 import { newsSlices } from './news/slice';
 import { outboxSlices } from './outbox/slice';
 import { pageSlices } from './pages/slice';
+import { pictureSlices } from './pictures/slice';
 import { pushSlices } from './push/slice';
 import { reportSlices } from './reports/slice';
 import { responseSlices } from './responses/slice';
@@ -28,6 +29,7 @@ export const slices = {
   ...newsSlices,
   ...calendarSlices,
   ...pageSlices,
+  ...pictureSlices,
   ...surveySlices,
   ...responseSlices,
   ...reportSlices,

@@ -56,7 +56,7 @@ test('2. Publishing an alert', async () => {
     await tap('Outage');
     await tap('Publish');
     await tap('Publish now');
-    await see('Published.');
+    await see(/^Published\./);
   });
 
   await pass(60_000);
