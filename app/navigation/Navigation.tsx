@@ -13,6 +13,7 @@ import { settings } from '@/constants/settings';
 import { usePalette } from '@/hooks/usePalette';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { hideSplash } from '@/lib/device/splash';
+import { resumeSignIn } from '@/store/account/actions';
 import { linkTaken } from '@/store/core/pendingLink';
 import { watch } from '@/store/core/watch';
 import { selectAreCachesRestored } from '@/store/slices';
@@ -111,6 +112,7 @@ export function Navigation(): ReactElement {
       linking={linking}
       theme={theme}
       onReady={() => {
+        if (navigation.getCurrentRoute()?.name === 'dashboard') store.dispatch(resumeSignIn());
         takePendingLink();
         hideSplash();
       }}

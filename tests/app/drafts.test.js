@@ -59,8 +59,10 @@ test('her answers and her place outlive the app being ended while she fetches th
   await tap('Send code');
   await seeLabel('Code');
 
-  await reopenApp({ link: '/more' });
-  await tap('Sign in');
+  await reopenApp({ link: '/alerts' });
+  await see('No current alerts');
+  expect(labels('Code')).toEqual([]);
+  await reopenApp();
   await enterCode({ email });
   await see('You are signed in. Press Submit to send your answers.');
   await seeAnswers(WORDS);

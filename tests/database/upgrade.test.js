@@ -58,6 +58,24 @@ test('shapes that the first release accepted and the app cannot read are repaire
   ).toEqual([{ photo_keys, topics: ['alerts'], options: ['Trees', 'Benches'] }]);
 });
 
+test('answers of an odd shape keep their words, and a reply keeps the department that wrote it', async () => {
+  await database.query(`
+    update responses set answers = '{"a": [["Trees"], null], "b": true, "c": null, "d": 3}' where survey_id = md5('open')::uuid;
+    insert into reports (id, user_id, category, description, address)
+    values (md5('moved')::uuid, md5('ann')::uuid, 'road', 'The lamp is dark all night.', '3 Quay Road');
+    insert into report_updates (report_id, status, reply, author_id)
+    values (md5('moved')::uuid, 'submitted', 'Is this a lamp?', md5('roads')::uuid);
+    update reports set category = 'lighting' where id = md5('moved')::uuid`);
+  await upgrade();
+  expect(await rows(`select answers from responses where survey_id = md5('open')::uuid`)).toEqual([
+    { answers: { a: ['Trees'], b: 'true', d: 3 } },
+  ]);
+  expect(await rows('select reply, signature from report_updates where reply is not null order by 1')).toEqual([
+    { reply: 'A crew comes on Tuesday.', signature: 'Roads' },
+    { reply: 'Is this a lamp?', signature: 'Roads' },
+  ]);
+});
+
 test('after the upgrade residents read the same content, and every row can still be updated', async () => {
   await upgrade();
   for (const table of ['alerts', 'events', 'news_items', 'surveys', 'reports'])
