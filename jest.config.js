@@ -40,7 +40,7 @@ const phone = (platform, folders) =>
   project(platform, folders, platform, {
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['<rootDir>/tests/support/setUpSettings.js', 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhone.js'],
   });
 
@@ -51,7 +51,10 @@ module.exports = {
       globals: { __DEV__: false },
       setupFiles: ['<rootDir>/tests/support/setUpProperties.js'],
     }),
-    project('database', ['database'], 'ios', { setupFilesAfterEnv: ['<rootDir>/tests/support/setUpDatabase.js'] }),
+    project('database', ['database'], 'ios', {
+      setupFiles: ['<rootDir>/tests/support/setUpSettings.js'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpDatabase.js'],
+    }),
     // Only scripts/test-bundles.ts has exported them.
     ...(process.env.BUNDLES ? [project('bundles', ['bundles'], 'ios')] : []),
     phone('ios', ['platform']),

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { main, run } from './lib/commands';
-import { withScratchTown } from './lib/demoTown';
 import { testEnvironment } from './lib/localSupabase';
+import { withTestTowns } from './lib/testTowns';
 
 // With arguments, as in `npm test -- outbox`, only the matching Jest tests run.
 const jestArguments = process.argv.slice(2);
@@ -21,10 +21,13 @@ async function runWithoutDatabase(): Promise<void> {
     await run('nice', command.split(' '));
 }
 
-// One suite at a time, since they share one database.
 const runWithDatabase = (parameters: string[]): Promise<void> =>
-  withScratchTown((local) =>
-    run('jest', ['--maxWorkers=1', '--workerIdleMemoryLimit=1500MB', ...parameters], testEnvironment(local)),
+  withTestTowns(jestArguments.length === 0, (locals) =>
+    run(
+      'jest',
+      [`--maxWorkers=${locals.length}`, '--workerIdleMemoryLimit=1500MB', ...parameters],
+      testEnvironment(locals),
+    ),
   );
 
 function needsDatabase(): boolean {

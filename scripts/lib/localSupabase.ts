@@ -29,21 +29,30 @@ export const serviceClient = ({ url, secretKey }: LocalSupabase): SupabaseClient
   createClient(url, secretKey, { auth: { persistSession: false, autoRefreshToken: false } });
 
 /** Asks the CLI for its addresses and never reads the settings, so nothing here can reach a hosted project. */
-export async function startLocalSupabase({ reset }: { reset: boolean }): Promise<LocalSupabase> {
-  supabase('start');
-  supabase(...(reset ? ['db', 'reset'] : ['migration', 'up']));
-  const status = JSON.parse(supabase('status', '-o', 'json'));
+export async function startLocalSupabase({ reset, port }: { reset: boolean; port?: number }): Promise<LocalSupabase> {
+  const instance = port ? ['--port', String(port)] : [];
+  supabase('start', ...instance);
+  supabase(...(reset ? ['db', 'reset'] : ['migration', 'up']), ...instance);
+  const status = JSON.parse(supabase('status', '-o', 'json', ...instance));
   const local: LocalSupabase = {
     url: status.API_URL,
     key: status.PUBLISHABLE_KEY ?? status.ANON_KEY,
     secretKey: status.SECRET_KEY ?? status.SERVICE_ROLE_KEY,
     databaseUrl: status.DB_URL,
-    mailbox: status.MAILPIT_URL ?? status.INBUCKET_URL ?? /codes: (.+)/.exec(supabase('status'))?.[1],
+    mailbox: status.MAILPIT_URL ?? status.INBUCKET_URL ?? /codes: (.+)/.exec(supabase('status', ...instance))?.[1],
   };
   // The Docker-free build fails when its very first requests are concurrent.
   await serviceClient(local).from('departments').select('id').throwOnError();
   return local;
 }
+
+/** The Docker-free build can run several instances side by side, each on three ports. The official CLI cannot. */
+export const sparePorts = ({ url }: LocalSupabase, count: number): number[] =>
+  supabase('--help').includes('--port')
+    ? Array.from({ length: count }, (_, index) => Number(new URL(url).port) + 3 * (index + 1))
+    : [];
+
+export const stopLocalSupabase = (port: number): void => void supabase('stop', '--port', String(port));
 
 export async function runSql<Row>({ databaseUrl }: LocalSupabase, text: string, values?: unknown[]): Promise<Row[]> {
   const client = new Client(databaseUrl);
@@ -62,8 +71,5 @@ export const demoSettings = ({ url, key }: Pick<LocalSupabase, 'url' | 'key'>): 
   EXPO_PUBLIC_TOWN_COUNTRY: 'GB',
 });
 
-/** Overrides whatever project the settings name. */
-export const testEnvironment = (local: LocalSupabase): Environment => ({
-  ...demoSettings(local),
-  LOCAL_SUPABASE: JSON.stringify(local),
-});
+/** One for each test worker. */
+export const testEnvironment = (locals: LocalSupabase[]): Environment => ({ LOCAL_SUPABASES: JSON.stringify(locals) });

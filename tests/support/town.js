@@ -3,10 +3,9 @@ import { readFileSync } from 'node:fs';
 import { createClient } from '@supabase/supabase-js';
 import { Pool } from 'pg';
 import { lastCodeSentTo } from '../../scripts/lib/mailbox';
+import { local } from './local';
 
-if (!process.env.LOCAL_SUPABASE) throw new Error('Run the tests with "npm test" or "npm run test:browser".');
-
-export const local = JSON.parse(process.env.LOCAL_SUPABASE);
+export { local };
 
 // Past the faults that a test puts in the app's way.
 const directFetch = (url, init) => (globalThis.nodeWeb ?? globalThis).fetch(String(url), init);

@@ -1,0 +1,5 @@
+import { demoSettings } from '../../scripts/lib/localSupabase';
+import { local } from './local';
+
+// Overrides whatever project the settings name.
+Object.assign(process.env, demoSettings(local));
