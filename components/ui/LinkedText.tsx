@@ -1,12 +1,14 @@
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { settings } from '@/constants/settings';
 import { useOpenOutside } from '@/hooks/useOpenOutside';
+import { phoneNumberFinder } from '@/lib/rules/links/phoneNumbers';
 import { textParts } from '@/lib/rules/links/textParts';
 import { Text } from './Text';
 
 type Props = Omit<ComponentProps<typeof Text>, 'children'> & { text: string };
 
-const onOneLine = (text: string): string => text.replaceAll(' ', '\u00A0');
+// A no-break space, and a word joiner after each dash.
+const unbreakable = (text: string): string => text.replaceAll(' ', '\u00A0').replace(/[-–/]/g, '$&\u2060');
 
 /**
  * What the town wrote, with its phone numbers, web and e-mail addresses as links. Never for a resident's text.
@@ -14,7 +16,7 @@ const onOneLine = (text: string): string => text.replaceAll(' ', '\u00A0');
  */
 export function LinkedText({ text, ...props }: Props): ReactElement {
   const open = useOpenOutside();
-  const parts = useMemo(() => textParts(text, settings.townCountry), [text]);
+  const parts = useMemo(() => textParts(text, phoneNumberFinder(settings.townCountry)), [text]);
   return (
     <Text selectable {...props}>
       {parts.map(({ text: part, url }, index) =>
@@ -33,7 +35,7 @@ export function LinkedText({ text, ...props }: Props): ReactElement {
               void open(url);
             }}
           >
-            {url.startsWith('tel:') ? onOneLine(part) : part}
+            {url.startsWith('tel:') ? unbreakable(part) : part}
           </Text>
         ) : (
           part

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import { phoneNumberFinder } from '@/lib/rules/links/phoneNumbers';
 import { textParts } from '@/lib/rules/links/textParts';
 
-const linksIn = (text, country) => textParts(text, country).flatMap(({ text, url }) => (url ? `${text} → ${url}` : []));
+const linksIn = (text, country) =>
+  textParts(text, phoneNumberFinder(country)).flatMap(({ text, url }) => (url ? `${text} → ${url}` : []));
 const HELPLINE = '0800 555 0142 → tel:+448005550142';
 
 test.each([
@@ -10,6 +12,12 @@ test.each([
   ['Ring 0800 555 0142 24 hours a day', 'GB', [HELPLINE]],
   ['Tel:0800 555 0142/0800 555 0142', 'GB', [HELPLINE, HELPLINE]],
   ['In any case: 0800 555 0142 ext. 12', 'GB', [HELPLINE]],
+  ['Bus 4 0800 555 0142', 'GB', [HELPLINE]],
+  ['Mill Street 1–47 0800 555 0142 2 lines', 'GB', [HELPLINE]],
+  ['Until 18:00 0800 555 0142', 'GB', [HELPLINE]],
+  ['Bus 4 +44 800 555 0142', '', ['+44 800 555 0142 → tel:+448005550142']],
+  ['Call 0800 555 0142 (2 lines)', 'GB', [HELPLINE]],
+  ['1 050 000 000 litres', 'GB', []],
   ['01632 960 214', 'GB', ['01632 960 214 → tel:+441632960214']],
   ['From 10.01.2027 0800 555 0142', 'GB', [HELPLINE]],
   ['0800\u202F555\u00A00142', 'GB', ['0800\u202F555\u00A00142 → tel:+448005550142']],
@@ -34,11 +42,18 @@ test.each([
   '£1,250,000, 650 000 000 Kč, € 650 000 000 and 612 345 678 EUR',
   'Report R-2027-000017, Ref 2027-000017, invoice no. 02079460123, #2079460123, WA02079460123',
   'Mill Street 1–47, 12-14, 101, 112',
+  'IBAN CZ65 0800 0000 1920 0014 5399',
   'We will call 150 households',
   'The road is closed.To get there, see St.Anne or notes.pdf, e.g.at 10.am',
   'javascript:alert(1) ftp://a.example',
 ])('%j has no link in any country', (text) => {
   expect(['GB', 'CZ', 'DE', 'US', 'FR', ''].flatMap((country) => linksIn(text, country))).toEqual([]);
+});
+
+test('a text of nothing but figures has its first 200 numbers read, in however many pieces it comes', () => {
+  const find = phoneNumberFinder('GB');
+  expect(find('1 2 3 '.repeat(8000))).toEqual([]);
+  expect(Array.from({ length: 3000 }, () => '0800 555 0142').flatMap(find)).toHaveLength(200);
 });
 
 test('the parts are always the whole text, and lead only to the web, mail or the phone', () => {
@@ -54,7 +69,7 @@ test('the parts are always the whole text, and lead only to the web, mail or the
   );
   fc.assert(
     fc.property(fc.string({ unit, maxLength: 20, size: 'max' }), (text) => {
-      const parts = textParts(text, 'GB');
+      const parts = textParts(text, phoneNumberFinder('GB'));
       expect(parts.map((part) => part.text).join('')).toBe(text);
       expect(parts.filter(({ url }) => url && !/^(https:\/\/|mailto:|tel:\+?\d+$)/.test(url))).toEqual([]);
     }),

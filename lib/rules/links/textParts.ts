@@ -1,11 +1,11 @@
 import { findAddresses } from './addresses';
-import { findPhoneNumbers } from './phoneNumbers';
+import type { PhoneNumberFinder } from './phoneNumbers';
 
 export type TextPart = { text: string; url?: string };
 
 /** The whole text in order, cut where a phone number, web or e-mail address begins and ends. */
-export function textParts(text: string, country: string): TextPart[] {
-  const links = [...findAddresses(text), ...findPhoneNumbers(text, country)].sort((a, b) => a.start - b.start);
+export function textParts(text: string, findPhoneNumbers: PhoneNumberFinder): TextPart[] {
+  const links = [...findAddresses(text), ...findPhoneNumbers(text)].sort((a, b) => a.start - b.start);
   const parts: TextPart[] = [];
   let position = 0;
   for (const { start, end, url } of links) {
