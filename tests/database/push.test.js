@@ -98,13 +98,39 @@ test('a table with no topic is not announced as a survey', async () => {
 });
 
 test('10,000 missed entries take one read, with the last word on each item', async () => {
+  const ids = await Promise.all([0, 1, 2].map(async () => (await addNews({ published_at: inDays(-9) })).id));
   const phone = await device(['news']);
-  await sql(`
-    insert into private.push_feed (record_id, topic, payload)
-    select gen_random_uuid(), 'news', jsonb_build_object('item_id', md5((n % 3)::text)::uuid, 'title', n, 'at', now())
-    from generate_series(1, 10000) n`);
-  expect(await phone.titles()).toEqual([9998, 9999, 10000]);
+  await sql(
+    `insert into private.push_feed (record_id, topic, payload)
+    select gen_random_uuid(), 'news', jsonb_build_object('item_id', ($1::uuid[])[n % 3 + 1], 'n', n, 'at', now())
+    from generate_series(1, 10000) n`,
+    ids,
+  );
+  expect((await phone.read()).entries.map(({ n }) => n)).toEqual([9998, 9999, 10000]);
   expect(await phone.titles()).toEqual([]);
+});
+
+test('a phone that reads late gets corrected titles, and nothing of what was withdrawn', async () => {
+  const phone = await device(['events', 'news', 'surveys']);
+  const [event, survey] = [await addEvent(), await addSurvey()];
+  await addNews({ title: 'Bugdet adopted' });
+  await notify();
+  await setStatus('events', event, 'archived');
+  await setStatus('surveys', survey, 'closed');
+  await sql(`update news_items set title = 'Budget adopted'`);
+  expect(await phone.titles()).toEqual(['Budget adopted']);
+});
+
+test('after an hour, only a critical alert that is still current is news', async () => {
+  const phone = await device(['alerts']);
+  await addAlert({ title: 'Fire', severity: 'critical' });
+  await addAlert({ title: 'Old warning' });
+  await setStatus('alerts', await addAlert({ title: 'Over', severity: 'critical' }), 'resolved');
+  await notify();
+  await sql(`update private.push_feed
+    set created_at = now() - interval '61 minutes', payload = payload || jsonb_build_object('at', now() - interval '61 minutes')`);
+  await addAlert({ title: 'New warning' });
+  expect(await phone.titles()).toEqual(['Fire', 'New warning']);
 });
 
 test('unused registrations expire, and the oldest make room in a full table', async () => {
