@@ -1,7 +1,7 @@
 import { addAlert, addNote, addSurvey, answerReport, fileReport, respond } from '../support/content';
 import { anonymous, person, service, sql } from '../support/town';
 
-// A request that can go from a row to several children and back can repeat that, and multiply its reply each time.
+// A request that can go from a row to its children and back can repeat that, and multiply its reply each time.
 test('no foreign key can be followed there and back by anyone but staff', async () => {
   const resident = await person();
   await addNote(await addAlert(), 'A second entry');
@@ -19,7 +19,7 @@ test('no foreign key can be followed there and back by anyone but staff', async 
     const open = [];
     for (const { key, child, parent } of keys) {
       const { data } = await client.from(parent).select(`children:${child}!${key}(back:${parent}!${key}(id))`);
-      if (data?.some(({ children }) => [children].flat().filter((row) => row?.back).length > 1)) open.push(key);
+      if (data?.some(({ children }) => [children].flat().some((row) => row?.back))) open.push(key);
     }
     return open;
   }

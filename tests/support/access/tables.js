@@ -35,6 +35,9 @@ const onRow = (table, kind, make, change, [readers, updaters = NOBODY, deleters 
 
 const insert = (table, who, row) => [who, async (client, scene) => client.from(table).insert(await row(scene))];
 
+const aResponse = async (scene) =>
+  (await sql('select id from responses where survey_id = $1', await idOf(scene.answeredSurvey())))[0];
+
 const title = { title: 'Changed' };
 
 const content = (table, add, hidden, fields) => ({
@@ -94,7 +97,7 @@ export const tables = {
     })),
   },
   'table responses': {
-    ...onRow('responses', 'one', (scene) => scene.answeredSurvey(), { answers: {} }, [OWNER], 'survey_id'),
+    ...onRow('responses', 'one', aResponse, { answers: {} }, [OWNER]),
     'insert as the owner': insert('responses', OWNER, async ({ owner }) => {
       const survey = await addSurvey();
       return { survey_id: survey.id, user_id: owner.id, answers: survey.answers({ single: 'Trees' }) };
