@@ -1,7 +1,7 @@
 import { alertTexts } from '@/constants/texts/alerts';
 import { newsTexts } from '@/constants/texts/news';
 import { sharingTexts } from '@/constants/texts/sharing';
-import type { Alert } from './alerts/alert';
+import { standingNote, type AlertSummary } from './alerts/alert';
 import type { TownEvent } from './events/event';
 import { fullEventTiming } from './events/labels';
 import type { NewsItem } from './news/newsItem';
@@ -11,9 +11,9 @@ import { fullDate, fullMoment } from './timeLabels';
 /** It is read on another day, so its times are never "today". */
 export type SharedMessage = { title: string; lines: (string | false | null | undefined)[] };
 
-export function alertMessage(alert: Alert): SharedMessage {
+export function alertMessage(alert: AlertSummary): SharedMessage {
   const { resolvedAt, expectedEndAt } = alert;
-  const noted = alert.timeline.findLast(({ note }) => note);
+  const note = standingNote(alert);
   const state = resolvedAt === null ? alertTexts.severities[alert.severity] : alertTexts.statuses.resolved;
   return {
     title: sharingTexts.alertTitle(state, alert.title),
@@ -23,7 +23,7 @@ export function alertMessage(alert: Alert): SharedMessage {
       resolvedAt === null
         ? expectedEndAt !== null && sharingTexts.expectedEnd(fullMoment(expectedEndAt))
         : sharingTexts.resolved(fullMoment(resolvedAt)),
-      noted?.note && sharingTexts.note(fullMoment(noted.at), noted.note),
+      note && sharingTexts.note(fullMoment(note.at), note.text),
     ],
   };
 }

@@ -39,7 +39,7 @@ test('numbers and addresses can be tapped wherever the town wrote them, and not 
   expect(await followLinks(/^Plans/)).toEqual(['https://www.riverton.example/park']);
 });
 
-test('Share gives the title, place, dated time and latest note', async () => {
+test('Share gives the title, place, dated time and latest note, and no old instruction once it is over', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const alert = await addAlert({ starts_at: new Date(2020, 0, 6, 18, 5) });
   await addNote(alert, 'Go to St Anne’s.');
@@ -61,6 +61,13 @@ test('Share gives the title, place, dated time and latest note', async () => {
     ['Concert', 'Town hall', 'Thursday 1 June 2090, 18:00–20:00', source],
     ['Budget adopted', 'News · 6 January 2020', source],
   ]);
+
+  await sql(`update alerts set status = 'resolved'`);
+  open(`/alerts/${alert.id}`);
+  await see(/^Resolved \d/);
+  await tap('Share');
+  expect(share.mock.lastCall[0].message).toMatch(/^Resolved: No water/);
+  expect(share.mock.lastCall[0].message).not.toContain('Go to the school');
 });
 
 test('an event that ends while it is open says so, and no longer offers the calendar', async () => {

@@ -58,6 +58,10 @@ export const alertSchema = v.object({
   isShortened: v.optional(v.boolean()),
 });
 
+/** The latest note. Once the alert is over, an earlier "leave now" must not read as its last word. */
+export const standingNote = ({ status, latestNote }: AlertSummary): AlertSummary['latestNote'] =>
+  status === 'resolved' && latestNote?.status !== 'resolved' ? null : latestNote;
+
 export const withLastEntries = (alert: Alert, count: number): Alert =>
   alert.timeline.length > count ? { ...alert, timeline: alert.timeline.slice(-count), isShortened: true } : alert;
 

@@ -4,7 +4,7 @@ import { commonTexts } from '@/constants/texts/common';
 import type { Mark } from '../marks';
 import { capitalised, dotted, spoken } from '../phrases';
 import { momentLabel, rangeLabel } from '../timeLabels';
-import type { AlertSummary } from './alert';
+import { standingNote, type AlertSummary } from './alert';
 import { areaLabels, type AreaLabels } from './area';
 import { isPlanned } from './ranking';
 
@@ -38,11 +38,11 @@ function span(alert: AlertSummary, now: number): Pick<AlertLabels, 'start' | 'en
   return { start, end: (endsAt < now ? alertTexts.overdue : alertTexts.expectedToEnd)(momentLabel(endsAt, now)) };
 }
 
-function noteOf({ latestNote, status, updatedAt }: AlertSummary, now: number): Note | null {
-  // Once it is over, an earlier "leave now" must not read as its last word.
-  if (!latestNote || (status === 'resolved' && latestNote.status !== 'resolved')) return null;
-  const when = capitalised(momentLabel(latestNote.at, now));
-  return { when, text: latestNote.text, isLastUpdate: updatedAt - latestNote.at < MINUTE };
+function noteOf(alert: AlertSummary, now: number): Note | null {
+  const note = standingNote(alert);
+  if (!note) return null;
+  const when = capitalised(momentLabel(note.at, now));
+  return { when, text: note.text, isLastUpdate: alert.updatedAt - note.at < MINUTE };
 }
 
 export function alertLabels(alert: AlertSummary, streets: string[], mark: Mark | null, now: number): AlertLabels {
