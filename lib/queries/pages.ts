@@ -41,8 +41,9 @@ export async function fetchPage<Item>(
     client.rpc(sqlFunction, parameters),
   );
   const page = readPage(schema, reply);
-  // Rows that cannot be read are not the same as no rows.
-  if (reply.rows.length > 0 && page.items.length === 0) throw new Failure('server');
+  // Rows that cannot be read are not the same as no rows, but at the end of a list they hide nothing else.
+  const isLastOfSeveral = !page.more && 'after_id' in parameters && !!parameters.after_id;
+  if (reply.rows.length > 0 && page.items.length === 0 && !isLastOfSeveral) throw new Failure('server');
   return { ...page, serverTime: reply.serverTime };
 }
 

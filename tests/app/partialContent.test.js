@@ -123,6 +123,22 @@ test('the gap between new articles and older saved ones shows, with Retry', asyn
   await seeNo(commonTexts.listHasGap);
 });
 
+test('an unreadable row that is alone on the last page does not block the list', async () => {
+  const titles = numbered('Article', 21);
+  await Promise.all(titles.map((title, index) => addNews({ title, published_at: inDays(-1 - index) })));
+  await openApp('/news');
+  await seeListed(titles.slice(0, 20));
+  network.spoil(
+    'latest_news',
+    faults.rewrite(({ rows }) => (rows[0].title = null)),
+  );
+  await scrollToEnd();
+  await pass(500);
+  await drawAllRows();
+  expect(network.count('latest_news')).toBe(2);
+  await seeNo(/^(Retry|There may be more)/);
+});
+
 test('with 500 long notes each, old notes are left out of storage, and never a current alert', async () => {
   for (const title of ['Flood', 'Gas leak'])
     await addAlert({ title, severity: 'critical', description: `About: ${title}` });
