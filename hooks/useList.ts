@@ -54,7 +54,7 @@ export function useChainedLists<Item extends Identified>(
   const wholeOfSecond = second.checkedAt === null ? 0 : second.wholeUpTo;
   return {
     items,
-    // "There is nothing" takes both lists' word.
+    // It counts as empty only once both lists have been checked.
     checkedAt: items.length > 0 || times.length === 2 ? Math.min(...times) : null,
     wholeUpTo: first.wholeUpTo ?? (wholeOfSecond === null ? null : first.items.length + wholeOfSecond),
     problem: first.problem ?? second.problem,

@@ -10,7 +10,7 @@ type Props = {
   onRetry?: () => void;
 };
 
-/** Stands where a list stops being whole. */
+/** Marks the row of a list after which some may be missing. */
 export const ListGap = ({ hasRowsBelow, onRetry }: Props): ReactElement => (
   <View
     className={`items-center gap-2 rounded-card border border-dashed border-line p-4 ${hasRowsBelow ? 'mb-2' : ''}`}

@@ -31,6 +31,6 @@ const format: StoredFormat<ClockState> = {
 export const clock = { ...clockSlice, format };
 export const { clockTicked, clockCorrected } = clockSlice.actions;
 
-/** Never before the server's last word, however the phone's clock has been set since. */
+/** Never before the server's last reply, however the phone's clock has been set since. */
 export const selectNow = ({ clock }: { clock: ClockState }): number =>
   Math.max(clock.phoneTime + clock.offset, clock.serverTime);

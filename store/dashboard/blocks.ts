@@ -25,7 +25,7 @@ type Block = {
 };
 
 type Layout<Item> = {
-  /** The tab whose head the block holds. */
+  /** The tab's list, whose first rows the block shows. */
   list: Listing<Item>;
   /** What its tile counts. */
   counted?: Listing<Item>;
@@ -58,7 +58,7 @@ function block<Item extends Digested>(
         more: cut[name] ?? false,
       }));
       const firstCut = pages.find(({ more, listing }) => more && (listing.parentKey ?? listing.key) === list.key);
-      // The tab's own check reaches further than this one, and stands unless something has changed since.
+      // The tab may have fetched more rows than this reply has. They still count unless the topic has changed since.
       const isListBehind = !firstCut || (checkedAt[list.key] ?? 0) < changedAt[topic];
       dispatch(
         collection.delivered({

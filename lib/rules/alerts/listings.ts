@@ -1,6 +1,7 @@
 import { DAY } from '@/constants/durations';
 import { byId, latestFirst, type Listing } from '../listing';
 import { severities, type AlertSummary } from './alert';
+import { isLive } from './ranking';
 
 const mostSevereFirst = (first: AlertSummary, second: AlertSummary): number =>
   severities.indexOf(second.severity) - severities.indexOf(first.severity);
@@ -12,9 +13,6 @@ export const currentAlerts: Listing<AlertSummary> = {
   includes: (alert) => alert.status !== 'resolved',
   compare: (first, second) => mostSevereFirst(first, second) || newestFirst(first, second),
 };
-
-const isLive = ({ severity, startsAt }: AlertSummary, now: number): boolean =>
-  startsAt <= now + (severity === 'critical' ? DAY : 0);
 
 /** The order in which the server picks current alerts for the dashboard, at that moment. */
 export const alertsByUrgency = (now: number): Listing<AlertSummary> => ({

@@ -18,7 +18,7 @@ export const isPlanned = ({ status, startsAt }: AlertSummary, now: number): bool
 export const isUrgent = ({ severity, status, startsAt }: AlertSummary, now: number): boolean =>
   severity === 'critical' && status !== 'resolved' && startsAt <= now + DAY;
 
-const isLive = (alert: AlertSummary, now: number): boolean => !isPlanned(alert, now) || isUrgent(alert, now);
+export const isLive = (alert: AlertSummary, now: number): boolean => !isPlanned(alert, now) || isUrgent(alert, now);
 
 export const withOwnStreets = (alerts: AlertSummary[], streets: string[]): Ranked[] =>
   alerts.map((alert) => ({ alert, isOwn: streets.length > 0 && namesOwnStreet(alert.area, streets) }));

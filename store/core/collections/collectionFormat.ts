@@ -44,7 +44,7 @@ function detailsWithin<Whole>(
   return withinStorageBudget(fitted, room);
 }
 
-/** A list that loses rows is vouched for only up to the first of them. Its filters then take its word. */
+/** A list that loses rows counts as complete only up to the first of them, and its filters count as never fetched. */
 function listsAfterDropping<Item extends Identified>(
   { items, reach }: CollectionState<Item>,
   lists: [Listing<Item>, Item[]][],

@@ -42,7 +42,7 @@ export const pageRead = <Item extends Identified>(
 /** `wholeUpTo` counts the rows that are known to have none missing among them, and is null if that is all of the list. */
 export type ListKnowledge = { checkedAt: number | null; wholeUpTo: number | null };
 
-/** A filter never opened takes its parent list's word. Rows that came by another way are as old as the oldest of them. */
+/** A filter that was never fetched counts as checked with its parent list. Failing that, its oldest row gives its age. */
 export function selectListKnowledge<Item extends Identified>(
   state: RootState,
   source: ListSource<Item>,

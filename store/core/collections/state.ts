@@ -11,7 +11,7 @@ export type CollectionState<Item> = {
   details: Record<string, Details<Item>>;
   /** When the server last confirmed an item, by id, or a list, by key. An id without an item is gone. */
   checkedAt: Record<string, number>;
-  /** By list: the row up to which that check vouches for it, or null for all of it. */
+  /** By list: the row up to which that check found it complete, or null if it reached the end. */
   reach: Record<string, Item | null>;
   /** By list: the last row fetched since its first page was, or null at the end. Never stored. */
   cursors: Record<string, Item | null>;
@@ -31,7 +31,7 @@ export type Delivery<Item> = {
   summary?: Summary;
 };
 
-/** The server says that this edition of the dashboard still holds. */
+/** The server says that this edition of the dashboard is still current. */
 export type Confirmation = { edition: string | null; serverTime: number; listKey: string };
 
 /** Returns the item itself if it is already a summary. */
