@@ -2,7 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { notificationTexts as texts } from '@/constants/texts/notifications';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { backgroundPlatform } from '@/lib/device/backgroundTask';
-import { areBannersAllowed, openBannerSettings } from '@/lib/device/notifications';
+import { bannerRefusal, openBannerSettings } from '@/lib/device/notifications';
+import type { Refusal } from '@/lib/device/permission';
 import { topics } from '@/lib/rules/topics';
 import { pushChanged } from '@/store/push/slice';
 import { selectRegistration, setTopic } from '@/store/push/subscriptions';
@@ -19,12 +20,12 @@ export function NotificationSettings(): ReactElement {
   const push = useAppSelector((state) => state.push);
   const isRegistered = useAppSelector(selectRegistration) === push.registeredAs;
   const wakeUps = useAppSelector((state) => state.appState.refetchCount);
-  const [isRefused, setIsRefused] = useState(false);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
   const hasTopics = push.topics.length > 0;
 
   // The permission can be taken away, or given, in the phone's settings.
   useEffect(() => {
-    void areBannersAllowed().then((isAllowed) => setIsRefused((wasRefused) => !isAllowed && (wasRefused || hasTopics)));
+    void bannerRefusal().then((present) => setRefusal((shown) => (shown || hasTopics ? present : null)));
   }, [wakeUps, hasTopics]);
 
   return (
@@ -36,19 +37,19 @@ export function NotificationSettings(): ReactElement {
             <Toggle
               key={topic}
               label={texts.topics[topic]}
-              isOn={!isRefused && push.topics.includes(topic)}
-              onChange={async (isOn) => setIsRefused(!(await dispatch(setTopic(topic, isOn))))}
+              isOn={!refusal && push.topics.includes(topic)}
+              onChange={async (isOn) => setRefusal(await dispatch(setTopic(topic, isOn)))}
               className="p-3.5"
             />
           ))}
         </Card>
-        {isRefused ? (
-          <>
-            <ErrorLine text={texts.refused} />
-            <Button look="outline" icon="settings" label={texts.openSettings} onPress={openBannerSettings} />
-          </>
+        {refusal ? (
+          <ErrorLine text={texts.refusals[refusal]} />
         ) : (
           <IconLine icon="inbox" colour="muted" text={texts.reportsNote} />
+        )}
+        {refusal === 'refusedForGood' && (
+          <Button look="outline" icon="settings" label={texts.openSettings} onPress={openBannerSettings} />
         )}
       </Section>
       <Card>

@@ -1,8 +1,8 @@
-import { removeSystemBanner } from '@/lib/device/notifications';
+import { removeSystemBanner, rewordSystemBanners } from '@/lib/device/notifications';
 import type { AlertSummary } from '@/lib/rules/alerts/alert';
 import { isUrgent } from '@/lib/rules/alerts/ranking';
 import { markOf } from '@/lib/rules/marks';
-import { linkOf } from '@/lib/rules/push/banner';
+import { bannerOf, linkOf } from '@/lib/rules/push/banner';
 import { phaseOf } from '@/lib/rules/push/delivery';
 import { payloadOfAlert } from '@/lib/rules/push/payload';
 import { alertRevision } from '@/lib/rules/revisions';
@@ -23,9 +23,20 @@ const raiseAlarm =
     else dispatch(residentTold({ [link]: { version: alert.updatedAt, phase: 'alarm' } }));
   };
 
+/** A corrected title or area notifies nobody, but a banner that waits in the tray must not keep the mistake. */
+const correctBanners = (): Thunk<Promise<void>> => async (_dispatch, getState) => {
+  const state = getState();
+  const banners = Object.values(state.alerts.items).flatMap((alert) => {
+    const told = state.push.told[linkOf({ topic: 'alerts', itemId: alert.id })];
+    const isOutdated = told?.phase === phaseOf(alert) && told.version < alert.updatedAt;
+    return isOutdated ? bannerOf(payloadOfAlert(alert, told.version), selectNow(state)) : [];
+  });
+  if (banners.length > 0) await rewordSystemBanners(banners);
+};
+
 /**
- * Holds the banners to the alerts that the phone now has, whatever the feed brought: a critical alert that she has
- * not been told of gets one, and one that is no longer true is taken away.
+ * Makes the banners agree with the alerts that the phone now has, whatever the feed brought: a critical alert that she has
+ * not been told of gets one, and one that is no longer true is corrected or taken away.
  */
 export const matchBannersToAlerts = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   for (const alert of Object.values(getState().alerts.items)) {
@@ -37,9 +48,10 @@ export const matchBannersToAlerts = (): Thunk<Promise<void>> => async (dispatch,
     else if (told && phase !== 'alarm') {
       dispatch(toastClosed(link));
       await removeSystemBanner(link);
-      // The version stays, since the feed may still bring the word on this change.
+      // The version stays, since the feed may still bring a notification of this change.
       dispatch(residentTold({ [link]: { ...told, phase } }));
     }
   }
   dispatch(pushChanged({ hasCheckedAlerts: true }));
+  await dispatch(correctBanners());
 };

@@ -13,6 +13,8 @@ export const dismissAlertInvitation = (): Thunk => (dispatch) =>
   void dispatch(pushChanged({ isInvitationDismissed: true }));
 
 export const acceptAlertInvitation = (): Thunk<Promise<void>> => async (dispatch) => {
-  const isOn = await dispatch(setTopic('alerts', true));
-  dispatch(toastShown(isOn ? { text: texts.alertsOn, tone: 'good' } : { text: texts.alertsRefused, tone: 'warning' }));
+  const refusal = await dispatch(setTopic('alerts', true));
+  dispatch(
+    toastShown(refusal ? { text: texts.refusals[refusal], tone: 'warning' } : { text: texts.alertsOn, tone: 'good' }),
+  );
 };

@@ -24,7 +24,7 @@ export const showBanner =
     dispatch(residentTold({ [link]: { version, phase } }));
   };
 
-/** Safe to repeat: whatever is no newer than the last word on its item is dropped. */
+/** Safe to repeat: a payload that is no newer than its item's last banner is dropped. */
 export const receivePush =
   (payload: PushPayload): Thunk<Promise<void>> =>
   async (dispatch, getState) => {

@@ -1,4 +1,6 @@
 import { DAY } from '@/constants/durations';
+import { bannerRefusal } from '@/lib/device/notifications';
+import type { Refusal } from '@/lib/device/permission';
 import { pushService } from '@/lib/device/pushService';
 import { registerDevice } from '@/lib/queries/push';
 import { topics, type Topic } from '@/lib/rules/topics';
@@ -42,16 +44,16 @@ export const syncRegistration = (): Thunk<Promise<boolean>> =>
     );
   });
 
-/** Resolves to false when the permission is refused, which leaves the topic off. */
+/** Resolves to the refusal, if the permission is refused. That leaves the topic off. */
 export const setTopic =
-  (topic: Topic, isOn: boolean): Thunk<Promise<boolean>> =>
+  (topic: Topic, isOn: boolean): Thunk<Promise<Refusal | null>> =>
   async (dispatch, getState) => {
     const isRefused = isOn && !(await pushService.requestPermission());
     if (topic === 'alerts') dispatch(pushChanged({ isInvitationDismissed: true }));
-    if (isRefused) return false;
+    if (isRefused) return (await bannerRefusal()) ?? 'refused';
     const before = getState().push.topics;
     dispatch(pushChanged({ topics: topics.filter((other) => (other === topic ? isOn : before.includes(other))) }));
-    return true;
+    return null;
   };
 
 /** Asks for the permission, once on each phone. */

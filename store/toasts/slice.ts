@@ -1,4 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { links } from '@/constants/links';
+import { notificationTexts } from '@/constants/texts/notifications';
+import { dotted } from '@/lib/rules/phrases';
 import { privateDataWiped } from '../account/slice';
 
 const URGENT_AT_ONCE = 3;
@@ -14,27 +17,48 @@ export type ToastMessage = {
   isUrgent?: boolean;
 };
 
-const without = (toasts: ToastMessage[], link?: string): ToastMessage[] =>
-  toasts.filter((toast) => toast.link !== link);
+const isAlarm = ({ isUrgent, tone }: ToastMessage): boolean => !!isUrgent && tone === 'critical';
+
+/** The older alarms, when there are too many for each to have a banner of its own. */
+function crowdedOut(toasts: ToastMessage[]): ToastMessage[] {
+  const alarms = toasts.filter(isAlarm).reverse();
+  return alarms.length > URGENT_AT_ONCE ? alarms.slice(URGENT_AT_ONCE - 1) : [];
+}
+
+const sharedBanner = (alarms: ToastMessage[]): ToastMessage => ({
+  title: notificationTexts.moreCritical(alarms.length),
+  text: dotted(...alarms.map(({ title }) => title)),
+  tone: 'critical',
+  link: links.alerts,
+});
 
 export const toastsSlice = createSlice({
   name: 'toasts',
   initialState: [] as ToastMessage[],
   reducers: {
     /** Replaces the one with the same link, so there is one for each item and one for feedback. */
-    toastShown: (toasts, { payload }: PayloadAction<ToastMessage>) => [...without(toasts, payload.link), payload],
-    toastClosed: (toasts, { payload: link }: PayloadAction<string | undefined>) => without(toasts, link),
+    toastShown: (toasts, { payload }: PayloadAction<ToastMessage>) => [
+      ...toasts.filter(({ link }) => link !== payload.link),
+      payload,
+    ],
+    toastClosed(toasts, { payload: link }: PayloadAction<string | undefined>) {
+      const closed = link === links.alerts ? crowdedOut(toasts).map((toast) => toast.link) : [link];
+      return toasts.filter((toast) => !closed.includes(toast.link));
+    },
   },
   // A waiting banner may quote a reply to the last user's report.
   extraReducers: (builder) => builder.addCase(privateDataWiped, (toasts) => toasts.filter(({ isUrgent }) => isUrgent)),
 });
 
-/** The newest urgent ones, alarms before all-clears, and the feedback show at once. Other news waits, and takes turns. */
+/** Every alarm and the feedback show at once, and all-clears as far as there is room. Other news waits, and takes turns. */
 export const selectVisibleToasts = createSelector([(state: { toasts: ToastMessage[] }) => state.toasts], (toasts) => {
-  const urgent = toasts
-    .filter(({ isUrgent }) => isUrgent)
-    .reverse()
-    .sort((first, second) => Number(second.tone === 'critical') - Number(first.tone === 'critical'));
+  const newest = toasts.filter(({ isUrgent }) => isUrgent).reverse();
+  const crowd = crowdedOut(toasts);
+  const urgent = [
+    ...newest.filter((toast) => isAlarm(toast) && !crowd.includes(toast)),
+    ...(crowd.length > 0 ? [sharedBanner(crowd)] : []),
+    ...newest.filter((toast) => !isAlarm(toast)),
+  ];
   const atOnce = [...urgent.slice(0, URGENT_AT_ONCE), ...toasts.filter(({ link }) => !link)];
   return atOnce.length > 0 ? atOnce : toasts.slice(0, 1);
 });

@@ -86,6 +86,25 @@ test('a critical alert shows once while notify is down, and its banner goes when
   expect([tray(), titles()]).toEqual([[], ['Fire']]);
 });
 
+test('a corrected title or area reaches a banner in the tray without a sound, and brings none back', async () => {
+  await subscribe('Alerts');
+  const fire = await critical('Fier');
+  await addAlert({ area: 'Mill Steet' });
+  await notify();
+  await checkAgain();
+  await sql(`update alerts set title = replace(title, 'Fier', 'Fire'), area = 'Mill Street'`);
+  await checkAgain();
+  expect(tray().sort()).toEqual([
+    ['Fire', 'Critical alert · Mill Street'],
+    ['No water', 'Alert · Mill Street'],
+  ]);
+
+  phone.banners = [];
+  await sql(`update alerts set title = 'Large fire' where id = $1`, fire.id);
+  await checkAgain();
+  expect([tray(), titles()]).toEqual([[], ['Fier', 'No water']]);
+});
+
 test('a device that the server has forgotten registers again and misses nothing', async () => {
   await subscribe('News');
   await checkAgain();

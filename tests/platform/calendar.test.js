@@ -20,11 +20,11 @@ test('refused, refused for good, or with no writable calendar, nothing is added;
   await openApp(`/events/${event.id}`);
   phone.refuses.add('calendar');
   await addAndSee(REFUSED);
-  phone.refusesCalendarForGood = true;
+  phone.neverAsksAgain.add('calendar');
   await addAndSee(REFUSED);
-  expect(phone.askedFor).toEqual(['calendar']);
+  expect(phone.askedFor).toEqual(['calendar', 'calendar']);
 
-  Object.assign(phone, { refusesCalendarForGood: false, refuses: new Set(), calendars: [holidays] });
+  Object.assign(phone, { refuses: new Set(), calendars: [holidays] });
   await addAndSee(/^The event was not added, because this phone has no calendar/);
   await pass(100);
   expect([phone.calendarEvents, phone.spoken.at(-1)]).toEqual([[], expect.stringContaining('no calendar')]);

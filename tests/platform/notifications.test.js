@@ -7,7 +7,8 @@ import { emit, phone } from '../support/phone';
 import { eventually, flip, openAppAs, see, seeDashboard, seeNo, seeSwitch, tap } from '../support/resident';
 import { column, person, sql } from '../support/town';
 
-const REFUSED = /^Notifications are not allowed for this app/;
+const REFUSED = /^Notifications were refused/;
+const REFUSED_FOR_GOOD = /^Notifications are not allowed for this app/;
 
 function comeBack() {
   setAppState('background');
@@ -21,8 +22,12 @@ test('a refused permission leaves the toggles off, is asked for again, and can b
   await see(Platform.OS === 'ios' ? /only when iOS chooses, often just at night/ : /about every 15 minutes/);
   expect(phone.askedFor).toEqual([]);
 
-  for (const name of ['Alerts', 'News']) await flip(name);
+  await flip('Alerts');
   await see(REFUSED);
+  await seeNo('Open phone settings');
+  phone.neverAsksAgain.add('notifications');
+  await flip('News');
+  await see(REFUSED_FOR_GOOD);
   for (const name of ['Alerts', 'Events', 'News', 'Surveys']) expect(await seeSwitch(name)).not.toBeChecked();
   expect([phone.askedFor.length, phone.scheduledTasks.size, await sql('select from devices')]).toEqual([2, 0, []]);
 
@@ -31,15 +36,32 @@ test('a refused permission leaves the toggles off, is asked for again, and can b
   expect(openSettings).toHaveBeenCalledTimes(1);
   phone.refuses.clear();
   comeBack();
-  await seeNo(REFUSED);
+  await seeNo(REFUSED_FOR_GOOD);
   await flip('Alerts');
   await eventually(async () => expect(await column('select topics from devices')).toEqual([['alerts']]));
 
   phone.refuses.add('notifications');
   comeBack();
-  await see(REFUSED);
+  await see(REFUSED_FOR_GOOD);
   expect(await seeSwitch('Alerts')).not.toBeChecked();
 });
+
+test.each([
+  ['granted', [], 'Alert notifications are on.', [['alerts']]],
+  ['refused', ['refuses'], REFUSED, []],
+  ['refused for good', ['refuses', 'neverAsksAgain'], REFUSED_FOR_GOOD, []],
+])(
+  'the dashboard’s invitation, with the permission %s, says so and makes way',
+  async (_name, lists, message, topics) => {
+    for (const list of lists) phone[list].add('notifications');
+    await openApp();
+    await tap(/^Turn on alert notifications/);
+    await see(message);
+    await see('Add your street');
+    await pass(500);
+    expect(await column('select topics from devices')).toEqual(topics);
+  },
+);
 
 test('a tap that starts the app opens the detail once, and a later banner for that alert opens it again', async () => {
   await subscribe('Alerts');

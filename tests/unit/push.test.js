@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { bannerOf } from '@/lib/rules/push/banner';
 import { isSilenced, remembering } from '@/lib/rules/push/delivery';
-import { selectVisibleToasts, toastShown, toastsSlice } from '@/store/toasts/slice';
+import { selectVisibleToasts, toastClosed, toastShown, toastsSlice } from '@/store/toasts/slice';
 import { secretKeyFrom } from '../../supabase/functions/_shared/secretKey';
 
 test('quiet hours silence all but critical alerts from 22:00 to 07:00, on any day of the year', () => {
@@ -53,6 +53,18 @@ test('whatever waits, the newest alarm shows first, feedback shows, and no item 
       expect(!!last.link || visible.includes(last)).toBe(true);
     }),
   );
+});
+
+test('a fourth alarm does not wait: the older ones share a banner, and go with it', () => {
+  const alarm = (title) => ({ title, link: `/alerts/${title}`, tone: 'critical', isUrgent: true });
+  const toasts = ['Fire', 'Flood', 'Gas', 'Ice'].map(alarm).map(toastShown).reduce(toastsSlice.reducer, []);
+  const visible = selectVisibleToasts({ toasts });
+  expect(visible).toMatchObject([
+    alarm('Ice'),
+    alarm('Gas'),
+    { title: '2 more critical alerts', text: 'Flood · Fire' },
+  ]);
+  expect(toastsSlice.reducer(toasts, toastClosed(visible[2].link))).toEqual([alarm('Gas'), alarm('Ice')]);
 });
 
 test('the record of what she was told stays bounded, and keeps an old alarm', () => {

@@ -6,7 +6,7 @@ export const phases = ['alarm', 'live', 'over'] as const;
 
 export type Phase = (typeof phases)[number];
 
-/** The last word that this phone was given on each item, by the item's link. */
+/** The last banner that this phone showed for each item, by the item's link. */
 export type Told = Record<string, { version: number; phase: Phase }>;
 
 const ITEMS_REMEMBERED = 500;

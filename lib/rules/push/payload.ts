@@ -27,8 +27,8 @@ export const payloadSchema = v.pipe(
 
 export type PushPayload = v.InferOutput<typeof payloadSchema>;
 
-/** For a critical alert that the dashboard brought before the feed did, or without it. */
-export const payloadOfAlert = (alert: AlertSummary): PushPayload => ({
+/** From the dashboard's copy instead of the feed. It has the alert's latest note, unless that is older than `since`. */
+export const payloadOfAlert = (alert: AlertSummary, since = alert.updatedAt): PushPayload => ({
   topic: 'alerts',
   itemId: alert.id,
   title: alert.title,
@@ -37,7 +37,7 @@ export const payloadOfAlert = (alert: AlertSummary): PushPayload => ({
   isCritical: alert.severity === 'critical',
   version: alert.updatedAt,
   severity: alert.severity,
-  note: alert.latestNote?.at === alert.updatedAt ? alert.latestNote.text : null,
+  note: alert.latestNote && alert.latestNote.at >= since ? alert.latestNote.text : null,
   startsAt: alert.startsAt,
   expectedEndAt: alert.expectedEndAt,
   changed: [],

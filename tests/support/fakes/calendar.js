@@ -1,11 +1,9 @@
 import { Platform } from 'react-native';
-import { askFor, onPhoneReset, phone } from '../phone';
-
-onPhoneReset(() => ({ refusesCalendarForGood: false }));
+import { phone } from '../phone';
+import { askWithChoice } from './permissions';
 
 export const EntityTypes = { EVENT: 'event' };
-export const requestCalendarPermissionsAsync = async () =>
-  phone.refusesCalendarForGood ? { granted: false, canAskAgain: false } : askFor('calendar');
+export const requestCalendarPermissionsAsync = () => askWithChoice('calendar');
 export const getCalendarsAsync = async () => phone.calendars;
 
 export async function getDefaultCalendarAsync() {
