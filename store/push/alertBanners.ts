@@ -1,6 +1,7 @@
 import { removeSystemBanner, rewordSystemBanners } from '@/lib/device/notifications';
 import type { AlertSummary } from '@/lib/rules/alerts/alert';
 import { isUrgent } from '@/lib/rules/alerts/ranking';
+import { earliestFirst } from '@/lib/rules/listing';
 import { markOf } from '@/lib/rules/marks';
 import { bannerOf, linkOf } from '@/lib/rules/push/banner';
 import { phaseOf } from '@/lib/rules/push/delivery';
@@ -39,7 +40,8 @@ const correctBanners = (): Thunk<Promise<void>> => async (_dispatch, getState) =
  * not been told of gets one, and one that is no longer true is corrected or taken away.
  */
 export const matchBannersToAlerts = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  for (const alert of Object.values(getState().alerts.items)) {
+  // Oldest first, so that the newest banner ends up on top.
+  for (const alert of Object.values(getState().alerts.items).sort(earliestFirst(({ updatedAt }) => updatedAt))) {
     const link = linkOf({ topic: 'alerts', itemId: alert.id });
     const told = getState().push.told[link];
     const phase = phaseOf(alert);

@@ -133,7 +133,7 @@ test('with notifications off, a critical alert gets a banner unless she can see 
   const fire = await critical('Fire');
   await critical('Flood', { description: 'Go upstairs.' });
   await checkAgain();
-  expect(labels(BANNER).sort()).toEqual(['Fire, Critical alert, Mill Street', 'Flood, Critical alert, Mill Street']);
+  expect(labels(BANNER)).toEqual(['Flood, Critical alert, Mill Street', 'Fire, Critical alert, Mill Street']);
   await setStatus('alerts', fire, 'resolved');
   await checkAgain();
   await seeLabels(BANNER, ['Flood, Critical alert, Mill Street']);
