@@ -40,7 +40,13 @@ test('the pin starts at the device, moves by drag and by nudge, and needs no add
   await fillReport();
   await type('Address', '');
   await tap('Use my position');
-  await see('Where you are');
+  // Android decides between a drag and a scroll only below the gestures' root.
+  const around = [];
+  for (let view = await see('Where you are'); view; view = view.parent) around.push(view.type);
+  expect(around.filter((type) => /ScrollView|GestureHandlerRoot/.test(type))).toEqual([
+    'RCTScrollView',
+    'RNGestureHandlerRootView',
+  ]);
   fireGestureHandler(getByGestureTestId('pin'), [{}, {}, { translationX: 0, translationY: -10 }]);
   await see('10 m north of you');
   await tap('Move the pin 5 m north');
