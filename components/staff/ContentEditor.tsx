@@ -18,6 +18,7 @@ import { useDialog } from '../ui/Dialog';
 import { AlertUpdateFields } from './AlertUpdateFields';
 import { contentFields } from './ContentFields';
 import { fieldViews } from './fieldViews';
+import { SavedStatus } from './SavedStatus';
 
 type Props = { userId: string; subject: Subject; id?: string; onDone: () => void };
 
@@ -66,6 +67,7 @@ export function ContentEditor({ userId, subject, id, onDone }: Props): ReactElem
       <FormProvider {...form}>
         {publishedAlert && <AlertUpdateFields saved={draftOf('alerts', publishedAlert)} />}
         {contentFields[subject]}
+        {saved && !publishedAlert && !isPage && <SavedStatus saved={draftOf(subject, saved)} />}
         <MergeChoices merge={merge} views={fieldViews[subject]} />
         <FormEnd isLong>
           {canPublish && <Button icon="send" label={staffTexts.publish} onPress={submit(publish)} />}

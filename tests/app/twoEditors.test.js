@@ -13,11 +13,12 @@ test('a draft outlives a restart, also offline, and then takes in a colleague’
   await type('Title', 'My title');
   await reopenApp({ link, meanwhile: () => void (network.isDown = true) });
   expect(await typed('Title')).toBe('My title');
-  await sql(`update events set venue = 'Their venue'`);
+  await sql(`update events set venue = 'Their venue', status = 'archived'`);
   network.isDown = false;
   await tap('Save');
   await see(CONFLICT);
-  await see(/now shown above: Venue\.$/);
+  await see(/now shown above: Status, Venue\.$/);
+  await see('Archived');
   expect([await typed('Title'), await typed('Venue')]).toEqual(['My title', 'Their venue']);
   expect(await column('select title from events')).toEqual(['Concert']);
 
