@@ -1,13 +1,14 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import isEqual from 'fast-deep-equal';
 import { use, useEffect, useLayoutEffect, useRef } from 'react';
-import { useForm, useFormContext, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
 import { logError } from '@/lib/device/log';
 import { asFailure } from '@/lib/rules/failure';
 import { failureText } from '@/lib/rules/failureText';
 import { useBusy } from './useBusy';
 import { useDraft } from './useDraft';
+import { fieldWorkSucceeds } from './useFieldWork';
 import { FormScreenContext } from './useFormScreen';
 
 export type CheckedForm<Fields extends FieldValues> = UseFormReturn<Fields> & {
@@ -29,39 +30,6 @@ type Options<Fields> = {
   /** Stored beside the values, for `useRestoredData`. */
   draftData?: unknown;
 };
-
-/** By form: resolves to whether all the field work now under way succeeded. */
-const fieldWork = new WeakMap<object, Promise<boolean>>();
-
-/**
- * For a field that takes time to fill, as with a photo. A submit waits for it, so nothing is left out.
- * If the work throws, the field of that name gets the error, and a submit that was waiting stops.
- */
-export function useFieldWork(
-  name: string,
-  describe: (error: unknown) => string = failureText,
-): (work: () => Promise<void>) => Promise<void> {
-  const { control, setError, clearErrors } = useFormContext();
-
-  async function succeeds(work: () => Promise<void>): Promise<boolean> {
-    clearErrors(name);
-    try {
-      await work();
-      return true;
-    } catch (error) {
-      logError('fill a field', error);
-      setError(name, { type: asFailure(error).kind, message: describe(error) });
-      return false;
-    }
-  }
-
-  return async (work) => {
-    const all = Promise.resolve(fieldWork.get(control) ?? true).then(async (soFar) => (await succeeds(work)) && soFar);
-    fieldWork.set(control, all);
-    await all;
-    if (fieldWork.get(control) === all) fieldWork.delete(control);
-  };
-}
 
 export function useCheckedForm<Fields extends FieldValues>(
   schema: v.GenericSchema<unknown, Fields>,
@@ -98,8 +66,7 @@ export function useCheckedForm<Fields extends FieldValues>(
   const submit = (work: (fields: Fields) => unknown): Promise<void> =>
     runOnce(async () => {
       draft.renew();
-      if (await (fieldWork.get(form.control) ?? true))
-        await form.handleSubmit((fields) => attempt(() => work(fields)))();
+      if (await fieldWorkSucceeds(form.control)) await form.handleSubmit((fields) => attempt(() => work(fields)))();
       if (Object.keys(form.getErrors()).some((name) => name !== 'root')) screen.scrollToFirstError();
     });
 

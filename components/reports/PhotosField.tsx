@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { limits } from '@/constants/limits';
 import { formTexts } from '@/constants/texts/forms';
 import { photoTexts } from '@/constants/texts/photos';
-import { useFieldWork } from '@/hooks/useCheckedForm';
+import { FieldProblem, useFieldWork } from '@/hooks/useFieldWork';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { PhotoSource } from '@/lib/device/photos';
-import { failureText } from '@/lib/rules/failureText';
 import type { ReportDraft } from '@/lib/rules/reports/draft';
 import { addPhotos } from '@/store/outbox/photos';
 import { pickerClosed } from '@/store/outbox/pickerVisit';
@@ -20,22 +19,19 @@ const sources = [
   { source: 'library', icon: 'image' },
 ] as const;
 
-/** Stops a submit that was waiting, so the report does not go without the photo unnoticed. */
-class PickProblem extends Error {}
-
 /** `link` is the form's own. */
 export function PhotosField({ link, storedKeys }: { link: string; storedKeys?: string[] }): ReactElement {
   const dispatch = useAppDispatch();
   const { getValues } = useFormContext<ReportDraft>();
   const { field, fieldState } = useController<ReportDraft, 'photos'>({ name: 'photos' });
-  const inTurn = useFieldWork('photos', (error) => (error instanceof PickProblem ? error.message : failureText(error)));
+  const inTurn = useFieldWork('photos');
   const append = (names: string[]): void => field.onChange([...getValues('photos'), ...names].slice(0, limits.photos));
 
   const add = (source: PhotoSource): Promise<void> =>
     inTurn(async () => {
       const { names, problem } = await dispatch(addPhotos(link, source, limits.photos - getValues('photos').length));
       if (names.length > 0) append(names);
-      if (problem) throw new PickProblem(problem);
+      if (problem) throw new FieldProblem(problem);
     });
 
   const recovered = useAppSelector(({ pickerVisit }) =>

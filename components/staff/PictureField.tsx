@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { formTexts } from '@/constants/texts/forms';
 import { staffTexts } from '@/constants/texts/staff';
-import { useFieldWork } from '@/hooks/useCheckedForm';
+import { FieldProblem, useFieldWork } from '@/hooks/useFieldWork';
 import { useUser } from '@/hooks/useUser';
 import { newId } from '@/lib/device/ids';
 import { pickPhotos } from '@/lib/device/photos';
@@ -13,11 +13,7 @@ import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Picture } from '../ui/Picture';
 
-/** Its message is the picker's, and is written for people. */
-class PickProblem extends Error {}
-
-const describe = (error: unknown): string =>
-  error instanceof PickProblem ? error.message : staffTexts.pictureFailed(failureText(error));
+const describe = (error: unknown): string => staffTexts.pictureFailed(failureText(error));
 
 export function PictureField({ name }: { name: string }): ReactElement {
   const user = useUser();
@@ -30,7 +26,7 @@ export function PictureField({ name }: { name: string }): ReactElement {
       jpegs: [jpeg],
       problem,
     } = await pickPhotos('library', 1);
-    if (problem) throw new PickProblem(problem);
+    if (problem) throw new FieldProblem(problem);
     if (!jpeg || !user) return;
     // Random, since whoever knows a key can see the picture, also a draft's.
     const key = `${newId()}.jpg`;
