@@ -1,5 +1,5 @@
 declare module '*.ttf' {
-  /** An asset id on phones, an address on the web. */
-  const source: number | string;
+  /** The file's address, on the web. */
+  const source: string;
   export default source;
 }

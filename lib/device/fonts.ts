@@ -1,6 +1,3 @@
-import regular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
-import strong from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
-import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
 import { isRunningInExpoGo } from 'expo';
 import { loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
@@ -16,9 +13,9 @@ export const fonts = {
 export async function loadFonts(): Promise<void> {
   if (__DEV__ && isRunningInExpoGo()) {
     await loadAsync({
-      [fonts.regular.fontFamily]: regular,
-      [fonts.strong.fontFamily]: strong,
-      [fonts.icons.fontFamily]: icons,
+      [fonts.regular.fontFamily]: require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+      [fonts.strong.fontFamily]: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+      [fonts.icons.fontFamily]: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf'),
     });
   }
 }

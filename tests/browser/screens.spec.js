@@ -2,7 +2,7 @@ import { loadDemoTown } from '../../scripts/lib/demoTown';
 import { button, choice, expect, field, shown, signIn, test } from '../support/browser/fixtures';
 import { inEveryLook, inspect } from '../support/browser/inspection';
 import { addDeclaration } from '../support/content';
-import { column, local } from '../support/town';
+import { column, local, sql } from '../support/town';
 
 const demo = (name) => ({ email: `${name}@riverton.example` });
 const idOf = async (rest) => (await column(`select id from ${rest}`))[0];
@@ -36,6 +36,7 @@ inEveryLook(() => {
     await check(page, 'news-item', 'News');
     await visit(page, '/more', 'more', 'Notification settings');
     await visit(page, '/notifications', 'notifications', 'Quiet hours');
+    await sql('delete from static_pages');
     await visit(page, '/accessibility', 'declaration-missing', 'has not published');
     await addDeclaration('<h2>Our aim</h2><p>Everyone should be able to use this app.</p>');
     await button(page, 'Refresh').click();
