@@ -4,7 +4,7 @@ const BRAND = '#097194';
 const APP_ID = 'org.example.resident';
 const CALENDAR_REASON = 'To add the events you choose to your calendar.';
 
-// lib/device/fonts.ts gives their names on each platform.
+// constants/fonts.ts gives their names on each platform.
 export const FONT_FILES = [
   './node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   './node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',

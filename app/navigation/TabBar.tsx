@@ -35,7 +35,7 @@ function TabButton({ tab, isSelected, onPress }: { tab: Tab; isSelected: boolean
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
-      className={`grow items-center justify-center gap-1 rounded-card ${isSelected ? 'bg-brand-wash' : 'bg-card'}`}
+      className={`tab-button ${isSelected ? 'bg-brand-wash' : 'bg-card'}`}
     >
       <Icon name={icons[tab]} size="large" colour={colour} />
       <Text size="tab" colour={colour} strong={isSelected} maxFontSizeMultiplier={1.2}>

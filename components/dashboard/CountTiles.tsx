@@ -21,7 +21,7 @@ import { Touch } from '../ui/Touch';
 const ROOM_FOR_FOUR = 360;
 
 const outline = (isCompact: boolean): string =>
-  `grow gap-1.5 rounded-card border border-line bg-card py-2.5 ${isCompact ? 'min-h-[88px] basis-0 pl-2.5 pr-0.5' : 'min-h-[72px] basis-2/5 px-2.5'}`;
+  `count-tile ${isCompact ? 'min-h-[88px] basis-0 pl-2.5 pr-0.5' : 'min-h-[72px] basis-2/5 px-2.5'}`;
 
 function selectTile(state: RootState, topic: Topic): { count: number | null; fill: Tone } {
   const count = selectCount(state, topic);

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { eventTexts } from '@/constants/texts/events';
 import { useClearMark } from '@/hooks/useClearMark';
 import { useClock } from '@/hooks/useClock';
-import { pictureUrl } from '@/lib/queries/pictures';
 import type { EventSummary, TownEvent } from '@/lib/rules/events/event';
 import { eventTimeFacts, isOver } from '@/lib/rules/events/labels';
 import { eventRevision } from '@/lib/rules/revisions';
@@ -10,7 +9,7 @@ import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Headline } from '../ui/Headline';
-import { Picture } from '../ui/Picture';
+import { TownPicture } from '../ui/TownPicture';
 import { Pill } from '../ui/Pill';
 import { CalendarButton } from './CalendarButton';
 
@@ -22,7 +21,7 @@ export function EventDetail({ event }: { event: EventSummary | TownEvent }): Rea
   return (
     <>
       {hasEnded && <Callout icon="clock" tone="warning" text={eventTexts.over} />}
-      {!!event.imageKey && <Picture url={pictureUrl(event.imageKey)} shape="cover" icon="calendar" tone="festive" />}
+      {!!event.imageKey && <TownPicture pictureKey={event.imageKey} shape="cover" icon="calendar" tone="festive" />}
       <Headline
         pills={<Pill text={eventTexts.categories[event.category]} fill="festive" />}
         title={event.title}

@@ -5,13 +5,12 @@ import { commonTexts } from '@/constants/texts/common';
 import { eventTexts } from '@/constants/texts/events';
 import { useClock } from '@/hooks/useClock';
 import { useMark } from '@/hooks/useMark';
-import { pictureUrl } from '@/lib/queries/pictures';
 import type { EventSummary } from '@/lib/rules/events/event';
 import { eventTiming, isOnNow, isOver } from '@/lib/rules/events/labels';
 import { dotted, spoken } from '@/lib/rules/phrases';
 import { eventRevision } from '@/lib/rules/revisions';
 import { monthAndDay } from '@/lib/rules/timeLabels';
-import { Picture } from '../ui/Picture';
+import { TownPicture } from '../ui/TownPicture';
 import { MarkDot, Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -56,9 +55,7 @@ export const EventRow = memo(function EventRow({ event, hasThumbnail }: Props): 
       title={event.title}
       caption={dotted(timing, event.venue)}
       trailing={
-        hasThumbnail && (
-          <Picture url={event.imageKey && pictureUrl(event.imageKey)} shape="thumbnail" icon="calendar" tone="muted" />
-        )
+        hasThumbnail && <TownPicture pictureKey={event.imageKey} shape="thumbnail" icon="calendar" tone="muted" />
       }
     />
   );

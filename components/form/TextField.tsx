@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController, type FieldError } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useIsLocked } from '@/hooks/useFormScreen';
-import { fonts } from '@/lib/device/fonts';
 import { Field } from '../ui/Field';
 
 type Props = TextInputProps & {
@@ -49,8 +48,7 @@ export function TextField({ name, label, help, startsShort, wraps, ...input }: P
         // It grows with its text, so it is the page that scrolls.
         scrollEnabled={!grows}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        style={fonts.regular}
-        className={`rounded-tile border bg-field p-3 text-body text-ink ${error ? 'border-critical' : 'border-line'} ${input.multiline && !startsShort ? 'min-h-32' : 'min-h-12'} ${grows ? 'web:[field-sizing:content]' : ''}`}
+        className={`rounded-tile border bg-field p-3 type-body text-ink ${error ? 'border-critical' : 'border-line'} ${input.multiline && !startsShort ? 'min-h-32' : 'min-h-12'} ${grows ? 'web:[field-sizing:content]' : ''}`}
       />
     </Field>
   );

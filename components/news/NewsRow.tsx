@@ -4,12 +4,11 @@ import { commonTexts } from '@/constants/texts/common';
 import { newsTexts } from '@/constants/texts/news';
 import { useClock } from '@/hooks/useClock';
 import { useMark } from '@/hooks/useMark';
-import { pictureUrl } from '@/lib/queries/pictures';
 import type { NewsItem } from '@/lib/rules/news/newsItem';
 import { capitalised, dotted, spoken } from '@/lib/rules/phrases';
 import { newsRevision } from '@/lib/rules/revisions';
 import { ageLabel } from '@/lib/rules/timeLabels';
-import { Picture } from '../ui/Picture';
+import { TownPicture } from '../ui/TownPicture';
 import { MarkDot } from '../ui/Pill';
 import { Row } from '../ui/Row';
 
@@ -20,9 +19,7 @@ export const NewsRow = memo(function NewsRow({ item }: { item: NewsItem }): Reac
     <Row
       link={links.newsItem(item.id)}
       label={spoken(mark && commonTexts.marks[mark], item.title, caption)}
-      leading={
-        <Picture url={item.coverKey && pictureUrl(item.coverKey)} shape="thumbnail" icon="file-text" tone="info" />
-      }
+      leading={<TownPicture pictureKey={item.coverKey} shape="thumbnail" icon="file-text" tone="info" />}
       pills={mark && <MarkDot mark={mark} />}
       title={item.title}
       caption={caption}

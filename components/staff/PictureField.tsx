@@ -6,12 +6,11 @@ import { FieldProblem, useFieldWork } from '@/hooks/useFieldWork';
 import { useUser } from '@/hooks/useUser';
 import { newId } from '@/lib/device/ids';
 import { pickPhotos } from '@/lib/device/photos';
-import { pictureUrl } from '@/lib/queries/pictures';
 import { uploadPicture } from '@/lib/queries/staffPictures';
 import { failureText } from '@/lib/rules/failureText';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Picture } from '../ui/Picture';
+import { TownPicture } from '../ui/TownPicture';
 
 const describe = (error: unknown): string => staffTexts.pictureFailed(failureText(error));
 
@@ -36,7 +35,7 @@ export function PictureField({ name }: { name: string }): ReactElement {
 
   return (
     <Field label={label} error={fieldState.error?.message}>
-      {!!field.value && <Picture url={pictureUrl(field.value)} label={label} shape="cover" icon="image" tone="muted" />}
+      {!!field.value && <TownPicture pictureKey={field.value} label={label} shape="cover" icon="image" tone="muted" />}
       {field.value ? (
         <Button look="outline" label={formTexts.remove(label)} onPress={() => void field.onChange(null)} />
       ) : (

@@ -3,14 +3,13 @@ import { eventTexts } from '@/constants/texts/events';
 import { newsTexts } from '@/constants/texts/news';
 import { questionTexts, staffTexts } from '@/constants/texts/staff';
 import { surveyTexts } from '@/constants/texts/surveys';
-import { pictureUrl } from '@/lib/queries/pictures';
 import { dotted } from '@/lib/rules/phrases';
 import type { DraftBody, Drafts } from '@/lib/rules/staff/drafts';
 import type { Subject } from '@/lib/rules/staff/staffItem';
 import type { Question } from '@/lib/rules/surveys/survey';
 import { fullMoment } from '@/lib/rules/timeLabels';
 import type { FieldView } from '../form/MergeChoices';
-import { Picture } from '../ui/Picture';
+import { TownPicture } from '../ui/TownPicture';
 
 const { fields, switched } = staffTexts;
 
@@ -27,7 +26,7 @@ const toggle = (label: string): FieldView => ({ label, show: (isOn) => (isOn ? s
 const picture: FieldView = {
   label: fields.picture,
   show: (key: string | null) =>
-    key ? <Picture url={pictureUrl(key)} label={fields.picture} shape="cover" icon="image" tone="muted" /> : '',
+    key ? <TownPicture pictureKey={key} label={fields.picture} shape="cover" icon="image" tone="muted" /> : '',
 };
 
 const questionLines = ({ text, type, required, options }: Question, index: number): string =>

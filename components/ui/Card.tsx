@@ -8,13 +8,13 @@ export function Card({
   className = '',
 }: PropsWithChildren<{ divided?: boolean; className?: string }>): ReactElement {
   return (
-    <View className={`overflow-hidden rounded-card border border-line bg-card ${className}`}>
+    <View className={`card ${className}`}>
       {divided
         ? Children.toArray(children)
             .filter(isValidElement)
             .map((row, index) => (
               <Fragment key={row.key}>
-                {index > 0 && <View className="border-t border-line" />}
+                {index > 0 && <View className="divider" />}
                 {row}
               </Fragment>
             ))

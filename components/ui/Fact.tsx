@@ -21,7 +21,7 @@ type Props = {
 /** A row that only says something. */
 export function Fact({ icon, tone = 'muted', name, text, isLinked }: Props): ReactElement {
   return (
-    <View accessible={!isLinked} className="flex-row items-center gap-3 p-3.5">
+    <View accessible={!isLinked} className="card-row">
       {!useIsLargeText() && <Tile icon={icon} fill={tone} />}
       <View className="flex-1">
         <Caption text={name} />

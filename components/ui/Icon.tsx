@@ -1,7 +1,6 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { fonts } from '@/lib/device/fonts';
 import { textColours, type TextColour } from './tones';
 
 export type IconName = keyof typeof glyphs;
@@ -12,7 +11,7 @@ type Props = { name: IconName; size?: keyof typeof sizes; colour?: TextColour };
 
 /** Hidden from screen readers: the label of its card or button says what it means. */
 export const Glyph = ({ name, className }: { name: IconName; className: string }): ReactElement => (
-  <Text aria-hidden allowFontScaling={false} className={className} style={fonts.icons}>
+  <Text aria-hidden allowFontScaling={false} className={className}>
     {String.fromCodePoint(glyphs[name])}
   </Text>
 );

@@ -10,7 +10,7 @@ const solid = { background: 'bg-brand', colour: 'onSolid' } as const;
 export function Pill({ text, fill }: { text: string; fill: Fill | 'solid' }): ReactElement {
   const { background, colour } = fill === 'solid' ? solid : fillOf(fill);
   return (
-    <Text size="pill" colour={colour} strong className={`overflow-hidden rounded-pill px-2 py-0.5 ${background}`}>
+    <Text size="pill" colour={colour} strong className={`pill ${background}`}>
       {text}
     </Text>
   );
@@ -25,6 +25,4 @@ export const MarkDot = ({ mark, text }: { mark: Mark; text?: string }): ReactEle
   </View>
 );
 
-export const Pills = ({ children }: PropsWithChildren): ReactElement => (
-  <View className="mb-0.5 flex-row flex-wrap items-center gap-1.5">{children}</View>
-);
+export const Pills = ({ children }: PropsWithChildren): ReactElement => <View className="pills">{children}</View>;

@@ -37,7 +37,7 @@ export function Row({
 }: Props): ReactElement {
   const hasRoom = !useIsLargeText();
   return (
-    <Touch {...action} label={label ?? spoken(title, caption)} className="flex-row items-center gap-3 p-3.5">
+    <Touch {...action} label={label ?? spoken(title, caption)} className="card-row">
       {hasRoom && leading}
       <View className="flex-1 gap-0.5">
         {pills && <Pills>{pills}</Pills>}

@@ -8,7 +8,7 @@ type Props = PropsWithChildren<{ title: string; all?: Action & { label: string }
 
 export const Section = ({ title, all, children }: Props): ReactElement => (
   <View className="gap-2">
-    <View className={`flex-row flex-wrap items-center justify-between gap-x-3 px-0.5 ${all ? '-mb-2 -mt-3' : ''}`}>
+    <View className={`section-header ${all ? '-mb-2 -mt-3' : ''}`}>
       <Text heading={2} size="caption" colour="muted" className="shrink uppercase tracking-[0.5px]">
         {title}
       </Text>

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { fonts } from '@/lib/device/fonts';
 import { textColours, type TextColour } from './tones';
 
+// Regular and strong, written out in full because Tailwind finds classes by reading the source.
 const sizes = {
-  figure: 'text-figure',
-  title: 'text-title',
-  cappedTitle: 'text-capped-title',
-  subtitle: 'text-subtitle',
-  body: 'text-body',
-  caption: 'text-caption',
-  pill: 'text-pill',
-  tab: 'text-tab',
+  figure: ['type-figure', 'type-figure-strong'],
+  title: ['type-title', 'type-title-strong'],
+  cappedTitle: ['type-capped-title', 'type-capped-title-strong'],
+  subtitle: ['type-subtitle', 'type-subtitle-strong'],
+  body: ['type-body', 'type-body-strong'],
+  caption: ['type-caption', 'type-caption-strong'],
+  pill: ['type-pill', 'type-pill-strong'],
+  tab: ['type-tab', 'type-tab-strong'],
 };
 
 type Props = Omit<TextProps, 'style'> & {
@@ -33,8 +33,7 @@ export function Text({
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      className={`min-w-0 ${sizes[size]} ${textColours[colour]} ${className}`}
-      style={strong || heading ? fonts.strong : fonts.regular}
+      className={`${sizes[size][strong || heading ? 1 : 0]} ${textColours[colour]} ${className}`}
     />
   );
 }

@@ -16,7 +16,7 @@ export function Touch({ label, link, onPress, className = '', ...props }: Props)
       aria-label={label}
       {...props}
       onPress={() => void (onPress ? onPress() : openLink(link))}
-      className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
+      className={`touch-target active:opacity-60 ${className}`}
     />
   );
 }

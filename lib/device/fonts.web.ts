@@ -1,13 +1,6 @@
 import regular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
 import strong from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
-import { StyleSheet } from 'react-native';
-
-export const fonts = StyleSheet.create({
-  regular: { fontFamily: 'Inter, sans-serif' },
-  strong: { fontFamily: 'Inter, sans-serif', fontWeight: '600' },
-  icons: { fontFamily: 'Feather' },
-});
 
 /**
  * One family with two weights, so an article's frame and the browser's inputs can use it too.

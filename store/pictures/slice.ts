@@ -5,9 +5,13 @@ import type { StoredFormat } from '../core/storedFormat';
 
 const REMEMBERED = 200;
 
+const loadedSchema = v.object({ key: v.string(), url: v.string() });
+
+type Loaded = v.InferOutput<typeof loadedSchema>;
+
 const initialState = {
   /** Public pictures that have loaded, and so are in the image cache. Newest first. */
-  loadedUrls: [] as string[],
+  loaded: [] as Loaded[],
   /** Until a read has ended. The first screen is drawn before the first check is sent. */
   isLaunching: true,
 };
@@ -16,8 +20,9 @@ const picturesSlice = createSlice({
   name: 'pictures',
   initialState,
   reducers: {
-    pictureLoaded(state, { payload: url }: PayloadAction<string>) {
-      if (!state.loadedUrls.includes(url)) state.loadedUrls = [url, ...state.loadedUrls].slice(0, REMEMBERED);
+    pictureLoaded(state, { payload }: PayloadAction<Loaded>) {
+      if (state.loaded.some(({ url }) => url === payload.url)) return;
+      state.loaded = [payload, ...state.loaded].slice(0, REMEMBERED);
     },
   },
   extraReducers: (builder) =>
@@ -29,10 +34,13 @@ const picturesSlice = createSlice({
 const format: StoredFormat<typeof initialState> = {
   version: 1,
   kind: 'cache',
-  schema: v.object({ loadedUrls: v.array(v.string()) }),
-  pick: ({ loadedUrls }) => ({ loadedUrls }),
+  schema: v.object({ loaded: v.array(loadedSchema) }),
+  pick: ({ loaded }) => ({ loaded }),
 };
 
 export const { pictureLoaded } = picturesSlice.actions;
+
+export const selectLoadedUrl = (state: { pictures: typeof initialState }, key: string | null): string | undefined =>
+  state.pictures.loaded.find((picture) => picture.key === key)?.url;
 
 export const pictureSlices = { pictures: { ...picturesSlice, format } };

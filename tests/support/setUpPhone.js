@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { AccessibilityInfo, AppState, Dimensions, Linking, Platform } from 'react-native';
 import { closeApp } from './app';
 import { Upload } from './fakes/xmlHttpRequest';
@@ -19,7 +20,7 @@ Object.assign(globalThis, globalThis.nodeWeb, { fetch: network.fetch, XMLHttpReq
 beforeAll(async () => {
   process.env.NATIVEWIND_OS = Platform.OS;
   const tailwind = require('tailwindcss')(require('@/tailwind.config').default);
-  const { css } = await require('postcss')([tailwind]).process('@tailwind base;@tailwind utilities;', {
+  const { css } = await require('postcss')([tailwind]).process(readFileSync('global.css', 'utf8'), {
     from: undefined,
   });
   const { cssToReactNativeRuntime } = require('react-native-css-interop/dist/css-to-rn');
