@@ -15,8 +15,8 @@ import { CalendarButton } from './CalendarButton';
 
 /** Takes a summary while the description has not arrived. */
 export function EventDetail({ event }: { event: EventSummary | TownEvent }): ReactElement {
-  const isWhole = 'description' in event;
-  useClearMark(isWhole ? eventRevision(event) : null);
+  const hasDetails = 'description' in event;
+  useClearMark(hasDetails ? eventRevision(event) : null);
   const hasEnded = useClock((now) => isOver(event, now));
   return (
     <>
@@ -25,7 +25,7 @@ export function EventDetail({ event }: { event: EventSummary | TownEvent }): Rea
       <Headline
         pills={<Pill text={eventTexts.categories[event.category]} fill="festive" />}
         title={event.title}
-        townText={isWhole ? event.description : undefined}
+        townText={hasDetails ? event.description : undefined}
       />
       <Card divided>
         {eventTimeFacts(event).map((fact, index) => (
@@ -33,7 +33,7 @@ export function EventDetail({ event }: { event: EventSummary | TownEvent }): Rea
         ))}
         <Fact icon="map-pin" name={eventTexts.facts.venue} text={event.venue} isLinked />
       </Card>
-      {isWhole && !hasEnded && <CalendarButton event={event} />}
+      {hasDetails && !hasEnded && <CalendarButton event={event} />}
     </>
   );
 }
