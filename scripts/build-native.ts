@@ -2,7 +2,7 @@ import { ANDROID_BUDGET, buildNative } from './lib/builds';
 import { main } from './lib/commands';
 
 main(async () => {
-  const sizes = await buildNative('dist-native');
+  const sizes = await buildNative(['android', 'ios'], 'dist-native');
   for (const [platform, bytes] of Object.entries(sizes)) {
     console.log(`${platform}: ${(bytes / 1e6).toFixed(2)} MB of bytecode, assets and fonts`);
   }

@@ -13,6 +13,8 @@ type Exported = Record<string, { bundle: string; assets: { path: string }[] }>;
 const expoExport = (parameters: string[], folder: string, settings: Environment, project = '.'): Promise<void> =>
   run('expo', ['export', ...parameters, '--output-dir', folder], { ...expoEnvironment, ...settings }, project);
 
+const flagsFor = (platforms: Platform[]): string[] => platforms.flatMap((platform) => ['-p', platform]);
+
 const readExported = (folder: string): Exported =>
   JSON.parse(readFileSync(`${folder}/metadata.json`, 'utf8')).fileMetadata;
 
@@ -20,8 +22,12 @@ export const buildWeb = (folder: string, settings: Environment = {}, project?: s
   expoExport(['-p', 'web'], folder, settings, project);
 
 /** Returns each platform's bytes: Hermes bytecode, assets and embedded fonts. */
-export async function buildNative(folder: string, settings: Environment = {}): Promise<Record<string, number>> {
-  await expoExport(['-p', 'android', '-p', 'ios', '--source-maps'], folder, settings);
+export async function buildNative(
+  platforms: Platform[],
+  folder: string,
+  settings: Environment = {},
+): Promise<Record<string, number>> {
+  await expoExport([...flagsFor(platforms), '--source-maps'], folder, settings);
   return Object.fromEntries(
     Object.entries(readExported(folder)).map(([platform, { bundle, assets }]) => {
       if (!readFileSync(`${folder}/${bundle}`).includes(COMPILED_STYLE))
@@ -38,12 +44,7 @@ export async function buildBundles(
   settings: Environment,
   project = '.',
 ): Promise<Record<string, string>> {
-  await expoExport(
-    [...platforms.flatMap((platform) => ['-p', platform]), '--no-bytecode'],
-    '.cache/bundles',
-    settings,
-    project,
-  );
+  await expoExport([...flagsFor(platforms), '--no-bytecode'], '.cache/bundles', settings, project);
   const folder = `${project}/.cache/bundles`;
   return Object.fromEntries(
     Object.entries(readExported(folder)).map(([platform, { bundle }]) => [platform, `${folder}/${bundle}`]),
