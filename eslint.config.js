@@ -59,7 +59,7 @@ const banned = (folders, ...patterns) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', 'dist-native', '.cache', '.expo', 'android', 'ios'] },
+  { ignores: ['**/dist', 'dist-native', '**/.cache', '**/.expo', 'android', 'ios'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
